@@ -1,0 +1,67 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './duration';
+import type { Instant, IsoDate } from './schedule';
+
+dayjs.extend(utc);
+
+export const FESTIVAL_TIME_ZONE = 'Europe/Budapest';
+
+const MARCH_INDEX = 2;
+const OCTOBER_INDEX = 9;
+
+/** The EU changes its clocks on the last Sunday of the month at 01:00 UTC. */
+function getClockChange(year: number, monthIndex: number): Instant {
+  const lastDayOfMonth = new Date(Date.UTC(year, monthIndex + 1, 0));
+  return lastDayOfMonth.getTime() - lastDayOfMonth.getUTCDay() * DAY_MS + HOUR_MS;
+}
+
+/** Replaces dayjs's timezone plugin, whose use of Intl yields wrong minutes on Hermes for iOS. */
+export function getBudapestOffsetMinutes(instant: Instant): number {
+  const year = new Date(instant).getUTCFullYear();
+  const isSummerTime = getClockChange(year, MARCH_INDEX) <= instant && instant < getClockChange(year, OCTOBER_INDEX);
+  return isSummerTime ? 120 : 60;
+}
+
+/** Shifts `instant` so that its UTC fields read as the Budapest wall clock. */
+function toWallClock(instant: Instant): number {
+  return instant + getBudapestOffsetMinutes(instant) * MINUTE_MS;
+}
+
+/** `HH:mm` in Budapest. */
+export function formatBudapestTime(instant: Instant): string {
+  return dayjs.utc(toWallClock(instant)).toISOString().slice(11, 16);
+}
+
+export function getBudapestDate(instant: Instant): IsoDate {
+  return dayjs.utc(toWallClock(instant)).toISOString().slice(0, 10);
+}
+
+/** The number of calendar days from `date` to the Budapest date of `instant`. */
+export function countDaysSince(date: IsoDate, instant: Instant): number {
+  return Math.floor((toWallClock(instant) - Date.parse(date)) / DAY_MS);
+}
+
+/** The instant at which `date` begins in Budapest. */
+export function getBudapestMidnight(date: IsoDate): Instant {
+  // The clocks change at 01:00 UTC, so midnight UTC and midnight in Budapest have the same offset.
+  const utcMidnight = Date.parse(date);
+  return utcMidnight - getBudapestOffsetMinutes(utcMidnight) * MINUTE_MS;
+}
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return dayjs.utc(date).add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
+export interface DateParts {
+  /** 0 is January. */
+  monthIndex: number;
+  dayOfMonth: number;
+  /** 0 is Sunday. */
+  weekdayIndex: number;
+}
+
+export function getDateParts(date: IsoDate): DateParts {
+  const day = dayjs.utc(Date.parse(date));
+  return { monthIndex: day.month(), dayOfMonth: day.date(), weekdayIndex: day.day() };
+}
