@@ -8,8 +8,10 @@ export const OASIS_PROGRAMME: StageProgramme = {
     ['21:00', '22:30', 'saffron-tide', 'Saffron Tide', 'Organic house'],
     ['22:30', '00:30', 'juno-marrakesh', 'Juno Marrakesh', 'Downtempo'],
     ['00:30', '02:30', 'halasz-piroska', 'Halász Piroska', 'Deep house'],
+    ['02:30', '04:00', 'tent-city-lullabies', 'Tent City Lullabies', 'Downtempo'],
   ],
   '2026-08-13': [
+    ['09:30', '11:00', 'dew-point', 'Dew Point', 'Downtempo'],
     ['11:00', '12:30', 'slow-lemonade', 'Slow Lemonade', 'Downtempo'],
     ['12:30', '14:00', 'fugefa', 'Fügefa', 'Folk jazz'],
     ['14:00', '15:00'],
@@ -36,6 +38,7 @@ export const OASIS_PROGRAMME: StageProgramme = {
     ['22:30', '00:00', 'noor-delta', 'Noor Delta', 'Downtempo'],
     ['00:00', '02:00', 'korosi-armin', 'Kőrösi Ármin', 'Deep house'],
     ['02:00', '04:00', 'moth-lantern', 'Moth & Lantern', 'Deep house'],
+    ['04:00', '05:30', 'pirkadat', 'Pirkadat', 'Downtempo'],
   ],
   '2026-08-15': [
     ['10:00', '11:30', 'barackvirag', 'Barackvirág', 'Folk jazz'],
@@ -49,7 +52,7 @@ export const OASIS_PROGRAMME: StageProgramme = {
       'great-plain-brass',
       'The Great Plain Travelling Brass Orchestra and the Midsummer Choir Present Songs for a Very Long Sunset',
       'Live',
-      'Az Alföldi Vándor Rézfúvósok és a Nyárközépi Dalárda bemutatja: dalok egy nagyon hosszú naplementéhez',
+      'Az Alföldi Vándor Rézfúvósok és a Nyáresti Dalárda bemutatja: dalok egy nagyon hosszú naplementéhez',
     ],
     ['19:00', '20:30', 'ezustfenyo', 'Ezüstfenyő', 'Folk jazz'],
     ['20:30', '21:50', 'tindra', 'Tindra', 'Organic house'],
@@ -60,6 +63,7 @@ export const OASIS_PROGRAMME: StageProgramme = {
     ['03:30', '05:30', 'first-light-society', 'First Light Society', 'Downtempo'],
   ],
   '2026-08-16': [
+    ['09:30', '11:00', 'apricot-jam', 'Apricot Jam', 'Folk jazz'],
     ['11:00', '12:30', 'lazy-lizard', 'Lazy Lizard', 'Dub'],
     ['12:30', '14:00', 'nadirigo', 'Nádirigó', 'Folk jazz'],
     ['14:00', '15:00'],

@@ -6,8 +6,11 @@ export const WADI_PROGRAMME: StageProgramme = {
     ['22:00', '23:30', 'basalt', 'Basalt', 'Techno'],
     ['23:30', '01:30', 'vera-quartz', 'Vera Quartz', 'Melodic techno'],
     ['01:30', '03:00', 'szaraz-meder', 'Száraz Meder', 'Dub'],
+    ['03:00', '04:30', 'fennec', 'Fennec', 'Deep house'],
   ],
   '2026-08-13': [
+    ['11:00', '12:30', 'parasol-crew', 'Parasol Crew', 'Disco'],
+    ['12:30', '14:00', 'gemeskut', 'Gémeskút', 'Dub'],
     ['14:00', '15:30', 'echo-canyon', 'Echo Canyon', 'Dub'],
     ['15:30', '17:00', 'gypsum', 'Gypsum', 'Deep house'],
     ['17:00', '18:30', 'liderc', 'Lidérc', 'Live'],
@@ -20,6 +23,7 @@ export const WADI_PROGRAMME: StageProgramme = {
     ['03:30', '05:00', 'pale-ember', 'Pale Ember', 'Melodic techno'],
   ],
   '2026-08-14': [
+    ['11:30', '13:00', 'siesta-club', 'Siesta Club', 'Downtempo'],
     ['13:00', '14:30', 'riverbed-hi-fi', 'Riverbed Hi-Fi', 'Dub'],
     ['14:30', '16:00', 'szikra', 'Szikra', 'Disco'],
     ['16:00', '17:30', 'tomas-arena', 'Tomás Arena', 'Deep house'],
@@ -33,6 +37,7 @@ export const WADI_PROGRAMME: StageProgramme = {
     ['03:30', '05:30', 'ejjeli-orjarat', 'Éjjeli Őrjárat', 'Techno'],
   ],
   '2026-08-15': [
+    ['11:30', '13:00', 'dinnyefold', 'Dinnyeföld', 'Disco'],
     ['13:00', '14:30', 'open-decks', 'Open Decks', undefined, 'Szabad a pult'],
     ['14:30', '16:00', 'cactus-dub-club', 'Cactus Dub Club', 'Dub'],
     ['16:00', '17:30', 'mira-szende', 'Mira Szende', 'Deep house'],
@@ -46,6 +51,7 @@ export const WADI_PROGRAMME: StageProgramme = {
     ['03:30', '05:30', 'afterglow-machine', 'Afterglow Machine', 'Melodic techno'],
   ],
   '2026-08-16': [
+    ['11:30', '13:00', 'tumbleweed-waltz', 'Tumbleweed Waltz', 'Folk jazz'],
     ['13:00', '14:30', 'sunday-roots', 'Sunday Roots', 'Dub'],
     ['14:30', '16:00', 'fuzes-denes', 'Füzes Dénes', 'Deep house'],
     ['16:00', '17:30', 'glass-desert', 'Glass Desert', 'Downtempo'],
