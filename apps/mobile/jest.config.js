@@ -1,0 +1,22 @@
+// A zone far from Budapest exposes any use of the device's own zone.
+process.env.TZ = 'America/New_York';
+
+const untranspiledPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  'until-async',
+  'rettime',
+  '@open-draft',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/tests', '<rootDir>/src'],
+  testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+};
