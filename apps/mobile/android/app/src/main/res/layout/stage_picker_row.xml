@@ -1,0 +1,13 @@
+<RadioButton xmlns:android="http://schemas.android.com/apk/res/android"
+    android:layout_width="match_parent"
+    android:layout_height="wrap_content"
+    android:layout_marginTop="8dp"
+    android:background="@drawable/widget_card"
+    android:button="@null"
+    android:clipToOutline="true"
+    android:drawableEnd="?android:attr/listChoiceIndicatorSingle"
+    android:foreground="?android:attr/selectableItemBackground"
+    android:minHeight="56dp"
+    android:paddingStart="16dp"
+    android:paddingEnd="12dp"
+    android:textSize="16sp" />
