@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './duration';
-import type { Instant, IsoDate } from './schedule';
+import { isRunning, type Instant, type IsoDate } from './schedule';
 
 dayjs.extend(utc);
 
@@ -16,11 +16,20 @@ function getClockChange(year: number, monthIndex: number): Instant {
   return lastDayOfMonth.getTime() - lastDayOfMonth.getUTCDay() * DAY_MS + HOUR_MS;
 }
 
+const summerTimeByYear = new Map<number, { startsAt: Instant; endsAt: Instant }>();
+
+function getSummerTime(year: number) {
+  let summerTime = summerTimeByYear.get(year);
+  if (!summerTime) {
+    summerTime = { startsAt: getClockChange(year, MARCH_INDEX), endsAt: getClockChange(year, OCTOBER_INDEX) };
+    summerTimeByYear.set(year, summerTime);
+  }
+  return summerTime;
+}
+
 /** Replaces dayjs's timezone plugin, whose use of Intl yields wrong minutes on Hermes for iOS. */
 export function getBudapestOffsetMinutes(instant: Instant): number {
-  const year = new Date(instant).getUTCFullYear();
-  const isSummerTime = getClockChange(year, MARCH_INDEX) <= instant && instant < getClockChange(year, OCTOBER_INDEX);
-  return isSummerTime ? 120 : 60;
+  return isRunning(getSummerTime(new Date(instant).getUTCFullYear()), instant) ? 120 : 60;
 }
 
 /** Shifts `instant` so that its UTC fields read as the Budapest wall clock. */
@@ -28,9 +37,10 @@ function toWallClock(instant: Instant): number {
   return instant + getBudapestOffsetMinutes(instant) * MINUTE_MS;
 }
 
-/** `HH:mm` in Budapest. */
+/** `HH:mm` in Budapest. The snapshot calls it several times per set, so it creates no dayjs object. */
 export function formatBudapestTime(instant: Instant): string {
-  return dayjs.utc(toWallClock(instant)).toISOString().slice(11, 16);
+  const wallClock = new Date(toWallClock(instant));
+  return `${String(wallClock.getUTCHours()).padStart(2, '0')}:${String(wallClock.getUTCMinutes()).padStart(2, '0')}`;
 }
 
 export function getBudapestDate(instant: Instant): IsoDate {

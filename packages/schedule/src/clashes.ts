@@ -1,5 +1,5 @@
 import { getMinutesBetween } from './duration';
-import type { ScheduleSet } from './schedule';
+import { compareByStart, type ScheduleSet } from './schedule';
 
 function areClashing(first: ScheduleSet, second: ScheduleSet): boolean {
   return first.startsAt < second.endsAt && second.startsAt < first.endsAt && first.id !== second.id;
@@ -14,7 +14,16 @@ export function findClashingActs(act: ScheduleSet, favouriteActs: readonly Sched
   return favouriteActs.filter((favouriteAct) => areClashing(act, favouriteAct));
 }
 
-/** Maps the ID of each of `favouriteActs` to the others that it clashes with. */
+/** Maps the ID of each of `favouriteActs` to the others that it clashes with, by start time. */
 export function findClashes(favouriteActs: readonly ScheduleSet[]): Map<string, ScheduleSet[]> {
-  return new Map(favouriteActs.map((act) => [act.id, findClashingActs(act, favouriteActs)]));
+  const clashes = new Map<string, ScheduleSet[]>();
+  // A sweep by start time compares each act only with those still running.
+  let runningActs: ScheduleSet[] = [];
+  for (const act of [...favouriteActs].sort(compareByStart)) {
+    const clashingActs = findClashingActs(act, runningActs);
+    for (const clashingAct of clashingActs) clashes.get(clashingAct.id)?.push(act);
+    clashes.set(act.id, clashingActs);
+    runningActs = [...clashingActs, act];
+  }
+  return clashes;
 }

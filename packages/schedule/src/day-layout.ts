@@ -1,4 +1,5 @@
 import { MINUTE_MS } from './duration';
+import { assignLanes, getBottom, MIN_BLOCK_HEIGHT, type GridBlock } from './grid-lanes';
 import {
   getStageSets,
   isAct,
@@ -9,24 +10,10 @@ import {
   type Stage,
 } from './schedule';
 
-export const PIXELS_PER_MINUTE = 2;
-export const MIN_BLOCK_HEIGHT = 24;
-const GRIDLINE_INTERVAL_MS = 15 * MINUTE_MS;
+export { MIN_BLOCK_HEIGHT, type GridBlock };
 
-export interface GridBlock {
-  key: string;
-  /** Absent for a break, recorded or not. */
-  act?: ScheduleSet;
-  startsAt: Instant;
-  endsAt: Instant;
-  top: number;
-  height: number;
-  /** The pixels at the top that lie under a preceding act which was extended to the minimum height. */
-  coveredHeight: number;
-  /** Blocks that overlap share the column as `laneCount` lanes. */
-  laneIndex: number;
-  laneCount: number;
-}
+export const PIXELS_PER_MINUTE = 2;
+const GRIDLINE_INTERVAL_MS = 15 * MINUTE_MS;
 
 export interface GridColumn {
   stage: Stage;
@@ -73,51 +60,6 @@ function createBlocks(day: FestivalDay, stageSets: ScheduleSet[]): GridBlock[] {
     if (!lastEnding || set.endsAt > lastEnding.endsAt) lastEnding = set;
   }
   return blocks;
-}
-
-function getBottom(block: GridBlock): number {
-  return block.top + block.height;
-}
-
-/** An act needs the minimum height uncovered to stay legible and tappable. */
-function fitsBelow(previous: GridBlock, block: GridBlock): boolean {
-  if (previous.endsAt > block.startsAt) return false;
-  return !block.act || getBottom(block) - getBottom(previous) >= MIN_BLOCK_HEIGHT;
-}
-
-/** Splits chronological `blocks` into clusters of transitively colliding blocks, each as a list of lanes. */
-function groupIntoClusters(blocks: GridBlock[]): GridBlock[][][] {
-  const clusters: GridBlock[][][] = [];
-  let lanes: GridBlock[][] = [];
-  for (const block of blocks) {
-    const freeLanes = lanes.filter((lane) => lane.every((previous) => fitsBelow(previous, block)));
-    if (freeLanes.length === lanes.length) {
-      lanes = [[block]];
-      clusters.push(lanes);
-    } else if (freeLanes[0]) {
-      freeLanes[0].push(block);
-    } else {
-      lanes.push([block]);
-    }
-  }
-  return clusters;
-}
-
-function assignLanes(blocks: GridBlock[]): void {
-  let previousClustersBottom = 0;
-  for (const lanes of groupIntoClusters(blocks)) {
-    const laneBottoms = lanes.map((lane, laneIndex) => {
-      let laneBottom = previousClustersBottom;
-      for (const block of lane) {
-        block.laneIndex = laneIndex;
-        block.laneCount = lanes.length;
-        block.coveredHeight = Math.min(block.height, Math.max(0, laneBottom - block.top));
-        laneBottom = Math.max(laneBottom, getBottom(block));
-      }
-      return laneBottom;
-    });
-    previousClustersBottom = Math.max(...laneBottoms);
-  }
 }
 
 function listGridlines(day: FestivalDay): Gridline[] {

@@ -29,7 +29,7 @@ function toSeenAct({ id, stageId, titleHu, titleEn, startsAt, endsAt, festivalDa
 
 /**
  * Adds the favourites that `nextSchedule` changes to `seenActs`. An existing entry is kept, so several updates
- * add up to one change, and it is dropped once the schedule agrees with it again.
+ * add up to one change. It is dropped once the schedule agrees with it again or it is no longer a favourite.
  */
 export function recordSeenActs(
   seenActs: SeenAct[],
@@ -37,9 +37,12 @@ export function recordSeenActs(
   previousSchedule: Schedule,
   nextSchedule: Schedule,
 ): SeenAct[] {
+  const favouriteIds = new Set(listFavouriteIds(favourites));
   const recordedIds = new Set(seenActs.map((act) => act.id));
   const unrecordedActs = listFavouriteActs(previousSchedule, favourites).filter((act) => !recordedIds.has(act.id));
-  return [...seenActs, ...unrecordedActs.map(toSeenAct)].filter((act) => findChange(act, nextSchedule));
+  return [...seenActs, ...unrecordedActs.map(toSeenAct)].filter(
+    (act) => favouriteIds.has(act.id) && findChange(act, nextSchedule),
+  );
 }
 
 /** The changes that still matter: of current favourites whose old or new time has not ended. */

@@ -2,44 +2,57 @@ import * as v from 'valibot';
 import { FESTIVAL_TIME_ZONE } from './budapest-time';
 import { LIMITS } from './limits';
 
-const DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+const DATE = String.raw`\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])`;
+const TIME = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
+const DATE_PATTERN = new RegExp(`^${DATE}$`);
+const DATE_TIME_PATTERN = new RegExp(String.raw`^${DATE}T${TIME}(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-]${TIME})$`);
 
-/** Date.parse rolls 30 February over into March, so the day of the month is compared after parsing. */
+/** Date.parse rolls 30 February over into March, so a day after the 28th is compared after parsing. */
 function startsWithCalendarDate(text: string): boolean {
-  return new Date(text.slice(0, 10)).getUTCDate() === Number(text.slice(8, 10));
+  const dayOfMonth = Number(text.slice(8, 10));
+  return dayOfMonth <= 28 || new Date(text.slice(0, 10)).getUTCDate() === dayOfMonth;
 }
 
-function createTextSchema(maxLength: number) {
-  // PostgreSQL counts code points; String.length counts an emoji twice.
-  const isWithinLimit = (text: string) => text.length <= maxLength || Array.from(text).length <= maxLength;
-  return v.pipe(v.string(), v.check(isWithinLimit, `Expected at most ${maxLength} characters`));
+/** PostgreSQL counts code points; String.length counts an emoji twice. */
+function isTextWithinLimit(input: unknown, maxLength: number): input is string {
+  return typeof input === 'string' && (input.length <= maxLength || Array.from(input).length <= maxLength);
 }
+
+function describeTextIssue({ input, received }: v.CustomIssue, maxLength: number): string {
+  if (typeof input !== 'string') return `Expected text but received ${received}`;
+  return isTextWithinLimit(input, maxLength) ? 'Expected non-blank text' : `Expected at most ${maxLength} characters`;
+}
+
+// The fields of a set use one v.custom each: without a JIT, nested pipes take most of the parsing time.
+
+const requiredTextSchema = v.custom<string>(
+  (input) => isTextWithinLimit(input, LIMITS.titleLength) && input.trim() !== '',
+  (issue) => describeTextIssue(issue, LIMITS.titleLength),
+);
 
 function createOptionalTextSchema(maxLength: number) {
   return v.optional(
     v.pipe(
-      v.nullable(createTextSchema(maxLength)),
+      v.custom<string | null>(
+        (input) => input === null || isTextWithinLimit(input, maxLength),
+        (issue) => describeTextIssue(issue, maxLength),
+      ),
       v.transform((text) => (text?.trim() ? text : undefined)),
     ),
   );
 }
 
-const requiredTextSchema = v.pipe(createTextSchema(LIMITS.titleLength), v.regex(/\S/, 'Expected non-blank text'));
+function createDateTextSchema(pattern: RegExp, expectedFormat: string) {
+  return v.custom<string>(
+    (input) => typeof input === 'string' && pattern.test(input) && startsWithCalendarDate(input),
+    (issue) => `Expected ${expectedFormat} but received ${issue.received}`,
+  );
+}
 
-const dateSchema = v.pipe(
-  v.string(),
-  v.check(
-    (text) => /^\d{4}-\d\d-\d\d$/.test(text) && startsWithCalendarDate(text),
-    (issue) => `Expected a date such as 2026-08-14 but received ${issue.received}`,
-  ),
-);
+const dateSchema = createDateTextSchema(DATE_PATTERN, 'a date such as 2026-08-14');
 
 const instantSchema = v.pipe(
-  v.string(),
-  v.check(
-    (text) => DATE_TIME_PATTERN.test(text) && startsWithCalendarDate(text),
-    (issue) => `Expected a date-time with offset such as 2026-08-14T21:00:00+02:00 but received ${issue.received}`,
-  ),
+  createDateTextSchema(DATE_TIME_PATTERN, 'a date-time with offset such as 2026-08-14T21:00:00+02:00'),
   v.transform(Date.parse),
 );
 
