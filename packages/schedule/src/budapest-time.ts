@@ -72,6 +72,6 @@ export interface DateParts {
 }
 
 export function getDateParts(date: IsoDate): DateParts {
-  const day = dayjs.utc(Date.parse(date));
-  return { monthIndex: day.month(), dayOfMonth: day.date(), weekdayIndex: day.day() };
+  const day = new Date(date);
+  return { monthIndex: day.getUTCMonth(), dayOfMonth: day.getUTCDate(), weekdayIndex: day.getUTCDay() };
 }
