@@ -1,0 +1,22 @@
+import { parseSchedule, type SchedulePayload } from '@mikor/schedule';
+import { openDatabase } from '../src/database/connection';
+import { readScheduleVersion } from '../src/database/read-programme';
+import { replaceProgramme, withScheduleLock } from '../src/database/write-programme';
+
+/** Loads `payload` only if the tables are empty, and returns whether it did. */
+export async function seedDatabase(databaseUrl: string, payload: SchedulePayload): Promise<boolean> {
+  const { festival, stages, sets } = parseSchedule(payload);
+  const { lastSetEndsAt, scheduleVersion, updatedAt, ...festivalDetails } = festival;
+  const database = openDatabase(databaseUrl);
+  try {
+    return await withScheduleLock(database, async (transaction) => {
+      // Sets cannot exist without a stage.
+      const stage = await transaction.selectFrom('stages').select('id').executeTakeFirst();
+      if (stage || (await readScheduleVersion(transaction))) return false;
+      await replaceProgramme(transaction, { festival: festivalDetails, stages, sets });
+      return true;
+    });
+  } finally {
+    await database.destroy();
+  }
+}
