@@ -1,0 +1,68 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ScheduleSet, Stage } from '@mikor/schedule';
+import type { Programme } from '../programme';
+import { formatDate } from './format-set';
+
+export interface Change<Item> {
+  before: Item;
+  after: Item;
+  fields: string[];
+}
+
+export interface ListDiff<Item> {
+  added: Item[];
+  changed: Change<Item>[];
+  removed: Item[];
+}
+
+export interface ProgrammeDiff {
+  festivalFields: string[];
+  stages: ListDiff<Stage>;
+  sets: ListDiff<ScheduleSet>;
+}
+
+function listChangedFields(before: object, after: object): string[] {
+  const beforeValues: Record<string, unknown> = { ...before };
+  const afterValues: Record<string, unknown> = { ...after };
+  return Object.keys({ ...before, ...after }).filter((key) => !isDeepStrictEqual(beforeValues[key], afterValues[key]));
+}
+
+function diffLists<Item extends { id: string }>(beforeItems: Item[], afterItems: Item[]): ListDiff<Item> {
+  const beforeById = new Map(beforeItems.map((item) => [item.id, item]));
+  const afterIds = new Set(afterItems.map((item) => item.id));
+  return {
+    added: afterItems.filter((item) => !beforeById.has(item.id)),
+    changed: afterItems.flatMap((after) => {
+      const before = beforeById.get(after.id);
+      const fields = before ? listChangedFields(before, after) : [];
+      return before && fields.length > 0 ? [{ before, after, fields }] : [];
+    }),
+    removed: beforeItems.filter((item) => !afterIds.has(item.id)),
+  };
+}
+
+export function diffProgrammes(before: Programme | undefined, after: Programme): ProgrammeDiff {
+  return {
+    festivalFields: listChangedFields(before?.festival ?? {}, after.festival),
+    stages: diffLists(before?.stages ?? [], after.stages),
+    sets: diffLists(before?.sets ?? [], after.sets),
+  };
+}
+
+export function hasChanges({ festivalFields, stages, sets }: ProgrammeDiff): boolean {
+  return [festivalFields, ...Object.values(stages), ...Object.values(sets)].some((list) => list.length > 0);
+}
+
+/** The days and stages that lose all their sets, which is what a partial file does by accident. */
+export function listWholeRemovals({ stages, sets }: ProgrammeDiff, after: Programme): string[] {
+  const listEmptied = (field: 'festivalDay' | 'stageId') => {
+    // A set that only moves away does not count as the loss of its day or stage.
+    const keptValues = new Set(after.sets.map((set) => set[field]));
+    return sets.removed.map((set) => set[field]).filter((value) => !keptValues.has(value));
+  };
+  const stageIds = new Set([...stages.removed.map((stage) => stage.id), ...listEmptied('stageId')]);
+  return [
+    ...Array.from(new Set(listEmptied('festivalDay')), (date) => `the day ${formatDate(date)}`),
+    ...Array.from(stageIds, (stageId) => `the stage ${stageId}`),
+  ];
+}
