@@ -3,6 +3,7 @@ import { extname } from 'node:path';
 import { getErrorMessage, UserError } from '../user-error';
 import type { ImportOptions } from './options';
 import { readDelimited } from './read-delimited';
+import { readWorkbook } from './read-workbook';
 import { buildTable, type Table } from './table';
 
 const MAX_FILE_BYTES = 20_000_000;
@@ -44,8 +45,6 @@ export async function readSource(filePath: string, options: ImportOptions): Prom
     case '.json':
       return { format: 'json', document: parseJson(await readText(filePath, options.encoding)) };
     case '.xlsx': {
-      // Loaded on demand, to keep the XLSX library out of the startup time of the other formats.
-      const { readWorkbook } = await import('./read-workbook');
       const rows = await readWorkbook(await readBytes(filePath), options.sheet);
       return { format: 'table', table: buildTable(rows, options) };
     }

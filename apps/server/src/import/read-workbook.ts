@@ -1,4 +1,3 @@
-import readExcelFile from 'read-excel-file/node';
 import { getErrorMessage, UserError } from '../user-error';
 import { isBlank, type Cell } from './cell';
 import { toMatchKey } from './match-key';
@@ -8,6 +7,8 @@ function toCell(value: unknown): Cell {
 }
 
 export async function readWorkbook(bytes: Buffer, sheetName?: string): Promise<Cell[][]> {
+  // Loaded on demand, to keep it out of the startup time for the other formats.
+  const { default: readExcelFile } = await import('read-excel-file/node');
   const sheets = await readExcelFile(bytes).catch((error: unknown) => {
     throw new UserError(`Cannot read the file as an XLSX workbook without a password: ${getErrorMessage(error)}`);
   });

@@ -1,0 +1,3 @@
+import { buildBundle } from './bundle.js';
+
+await Promise.all([buildBundle('server'), buildBundle('cli')]);
