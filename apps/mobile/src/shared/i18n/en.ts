@@ -69,6 +69,7 @@ export const en = {
   changes: {
     formatTitle: (count: number) => `${count} of your favourites changed`,
     removed: 'No longer on the programme',
+    removedStage: 'another stage',
     formatMoved: (previous: string, current: string) => `was ${previous}, now ${current}`,
   },
   timetable: {
@@ -92,7 +93,7 @@ export const en = {
     formatAddFavourite: (title: string) => `Add ${title} to favourites`,
     formatRemoveFavourite: (title: string) => `Remove ${title} from favourites`,
     formatClashes: (count: number) => `Clashes with ${count} ${count === 1 ? 'favourite' : 'favourites'}`,
-    formatOverlap: (duration: string) => `overlaps by ${duration}`,
+    formatOverlap: (duration: string) => `${duration} overlap`,
     removed: 'This act is no longer on the programme',
     removedHint: 'If it comes back, so does your heart.',
   },
@@ -101,6 +102,7 @@ export const en = {
     emptyHint: 'Tap the heart on any act to keep it here.',
     remove: 'Remove',
     undo: 'Undo',
+    formatShowEarlier: (count: number) => `Show ${count} from earlier days`,
     formatRemoved: (title: string) => `${title} removed`,
   },
   search: {

@@ -3,6 +3,7 @@ import {
   formatBudapestTime,
   getBudapestDate,
   getDateParts,
+  getDurationMinutes,
   getMinutesBetween,
   startsAfterMidnight,
   type Instant,
@@ -34,8 +35,8 @@ export function formatDuration(totalMinutes: number, { dates }: Catalogue): stri
   return minutes === 0 ? dates.formatHours(hours) : `${dates.formatHours(hours)} ${dates.formatMinutes(minutes)}`;
 }
 
-export function formatSetDuration({ startsAt, endsAt }: Interval, strings: Catalogue): string {
-  return formatDuration(getMinutesBetween(startsAt, endsAt), strings);
+export function formatSetDuration(set: ScheduleSet, strings: Catalogue): string {
+  return formatDuration(getDurationMinutes(set), strings);
 }
 
 /** "50 min left" */

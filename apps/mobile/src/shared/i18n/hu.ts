@@ -68,6 +68,7 @@ export const hu: typeof en = {
   changes: {
     formatTitle: (count) => `${count} kedvenced megváltozott`,
     removed: 'Kikerült a programból',
+    removedStage: 'másik színpad',
     formatMoved: (previous, current) => `eddig ${previous}, mostantól ${current}`,
   },
   timetable: {
@@ -100,6 +101,7 @@ export const hu: typeof en = {
     emptyHint: 'Koppints a szívre bármelyik fellépőnél, és itt megtalálod.',
     remove: 'Törlés',
     undo: 'Visszavonás',
+    formatShowEarlier: (count) => `Még ${count} a korábbi napokról`,
     formatRemoved: (title) => `${title} törölve`,
   },
   search: {

@@ -18,6 +18,7 @@ const LIGHT_COLORS = {
   warning: '#9A4A06',
   warningSurface: '#FFF3D6',
   selectedSegment: '#FFFFFF',
+  switchTrack: '#B9B7B3',
 };
 
 export type ColorToken = keyof typeof LIGHT_COLORS;
@@ -53,6 +54,7 @@ export const DARK_THEME: Theme = {
     warning: '#F7C35F',
     warningSurface: '#382C12',
     selectedSegment: '#55555B',
+    switchTrack: '#55555B',
   },
   stageColors: [
     { solid: '#3CCBBE', tint: '#16332F' },

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { PhoneDependencies } from '../dependencies';
+import { startSnapshotSync, startWatchSync } from '../extensions/extension-sync';
+import { FirstLaunchNotice } from '../features/first-launch/FirstLaunchNotice';
+import { layoutStyles } from '../shared/ui/layout-styles';
+import { PhoneRuntimeContext, useAppState } from '../store/hooks';
+import { startRuntime } from '../store/lifecycle';
+import { startReminderSync } from '../store/reminders';
+import { createRuntime } from '../store/runtime';
+import { AppProviders } from './AppProviders';
+import { PhoneNavigator } from './PhoneNavigator';
+
+function PhoneScreens() {
+  const isNoticeAccepted = useAppState((state) => state.prefs.noticeAccepted);
+  return (
+    <>
+      <View aria-hidden={!isNoticeAccepted} style={layoutStyles.fill}>
+        <PhoneNavigator />
+      </View>
+      {!isNoticeAccepted && <FirstLaunchNotice />}
+    </>
+  );
+}
+
+export function PhoneApp({ dependencies }: { dependencies: PhoneDependencies }) {
+  const [runtime] = useState(() => createRuntime(dependencies));
+  useEffect(() => startRuntime(runtime, [startWatchSync, startSnapshotSync, startReminderSync]), [runtime]);
+  return (
+    <GestureHandlerRootView>
+      <PhoneRuntimeContext value={runtime}>
+        <AppProviders runtime={runtime} onError={dependencies.hideLaunchScreen}>
+          <PhoneScreens />
+        </AppProviders>
+      </PhoneRuntimeContext>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,69 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStrings } from '../../shared/i18n/use-strings';
+import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN } from '../../shared/theme/tokens';
+import { useTheme } from '../../shared/theme/use-theme';
+import { AppText } from '../../shared/ui/AppText';
+import { Icon } from '../../shared/ui/Icon';
+import { layoutStyles } from '../../shared/ui/layout-styles';
+import { Touchable } from '../../shared/ui/Touchable';
+
+interface GenreChipsProps {
+  genres: string[];
+  selectedGenres: string[];
+  onChange: (selectedGenres: string[]) => void;
+}
+
+export function GenreChips({ genres, selectedGenres, onChange }: GenreChipsProps) {
+  const strings = useStrings();
+  const { colors } = useTheme();
+  if (genres.length === 0) return null;
+
+  return (
+    <View role="group" aria-label={strings.search.genres} style={layoutStyles.column}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {genres.map((genre) => {
+          const isSelected = selectedGenres.includes(genre);
+          const otherGenres = selectedGenres.filter((selectedGenre) => selectedGenre !== genre);
+          return (
+            <Touchable
+              key={genre}
+              role="checkbox"
+              aria-checked={isSelected}
+              onPress={() => onChange(isSelected ? otherGenres : [...otherGenres, genre])}
+              style={styles.target}
+            >
+              <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
+                {isSelected && <Icon name="check" size={16} color={colors.background} />}
+                <AppText
+                  variant="caption"
+                  weight="semibold"
+                  color={isSelected ? colors.background : colors.textSecondary}
+                >
+                  {genre}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: SCREEN_MARGIN, gap: 6 },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,117 @@
+import type { DayLayout } from '@mikor/schedule';
+import { useCallback, useImperativeHandle, useMemo, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useAppNavigation } from '../../shared/routes';
+import { MIN_TOUCH_SIZE } from '../../shared/theme/tokens';
+import { Divider } from '../../shared/ui/Divider';
+import { computeColumnMetrics, GRID_PADDING, isColumnMounted } from './column-metrics';
+import { ColumnBlocks } from './ColumnBlocks';
+import { Gridlines } from './Gridlines';
+import { NowLine } from './NowLine';
+import { StageHeader } from './StageHeader';
+import { TimeAxis } from './TimeAxis';
+import { useColumnScroll } from './use-column-scroll';
+import { useTimeScroll } from './use-time-scroll';
+
+export interface GridHandle {
+  scrollToStage(stageId: string): void;
+  scrollToNow(): void;
+}
+
+interface GridFrameProps {
+  ref: Ref<GridHandle>;
+  layout: DayLayout;
+  viewport: { width: number; height: number };
+  initialStageId: string | undefined;
+  onDragStart: () => void;
+  /** The user, not the app, has brought this stage to the left edge. */
+  onChooseStage: (stageId: string) => void;
+}
+
+/** The stage header, the time axis and the two scroll views around the layers of one day. */
+export function GridFrame({ ref, layout, viewport, initialStageId, onDragStart, onChooseStage }: GridFrameProps) {
+  const navigation = useAppNavigation();
+  const { columns } = layout;
+  const metrics = useMemo(() => computeColumnMetrics(viewport.width, columns.length), [viewport.width, columns.length]);
+  const findColumnIndex = (stageId: string | undefined) => columns.findIndex((column) => column.stage.id === stageId);
+  const openAct = useCallback((setId: string) => navigation.push('ActDetail', { setId }), [navigation]);
+
+  function chooseColumn(columnIndex: number) {
+    const column = columns[columnIndex];
+    if (column) onChooseStage(column.stage.id);
+  }
+
+  const { scrollViewRef: columnsRef, ...horizontal } = useColumnScroll(
+    metrics,
+    findColumnIndex(initialStageId),
+    chooseColumn,
+  );
+  const { scrollViewRef: hoursRef, ...vertical } = useTimeScroll(layout, viewport.height - MIN_TOUCH_SIZE);
+  useImperativeHandle(ref, () => ({
+    scrollToStage: (stageId) => horizontal.scrollToColumn(findColumnIndex(stageId)),
+    scrollToNow: vertical.scrollToNow,
+  }));
+
+  function handlePressStage(columnIndex: number) {
+    horizontal.scrollToColumn(columnIndex);
+    chooseColumn(columnIndex);
+  }
+
+  function handleColumnDragStart() {
+    horizontal.cancelAppScroll();
+    onDragStart();
+  }
+
+  return (
+    <>
+      <StageHeader columns={columns} metrics={metrics} scrollX={horizontal.scrollX} onPressStage={handlePressStage} />
+      <Divider />
+      <Animated.ScrollView
+        ref={hoursRef}
+        testID="timetable-hours"
+        contentOffset={vertical.initialOffset}
+        onScroll={vertical.handleScroll}
+        onScrollBeginDrag={onDragStart}
+        contentContainerStyle={styles.hours}
+      >
+        <TimeAxis layout={layout} />
+        <Animated.ScrollView
+          ref={columnsRef}
+          testID="timetable-columns"
+          horizontal
+          contentOffset={horizontal.initialOffset}
+          onScroll={horizontal.handleScroll}
+          onScrollBeginDrag={handleColumnDragStart}
+          snapToInterval={metrics.columnWidth}
+          decelerationRate="fast"
+          showsHorizontalScrollIndicator={false}
+          scrollsToTop={false}
+        >
+          <View style={[styles.canvas, { width: metrics.contentWidth, height: layout.height }]}>
+            <Gridlines layout={layout} width={metrics.contentWidth} />
+            <NowLine day={layout.day} width={metrics.contentWidth} />
+            {columns.map(
+              (column, columnIndex) =>
+                isColumnMounted(metrics, horizontal.leadingIndex, columnIndex) && (
+                  <ColumnBlocks
+                    key={column.stage.id}
+                    column={column}
+                    left={columnIndex * metrics.columnWidth}
+                    width={metrics.columnWidth}
+                    scrollY={vertical.scrollY}
+                    onPressAct={openAct}
+                  />
+                ),
+            )}
+          </View>
+        </Animated.ScrollView>
+      </Animated.ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hours: { flexGrow: 1, flexDirection: 'row' },
+  canvas: { marginTop: GRID_PADDING.top, marginBottom: GRID_PADDING.bottom },
+});

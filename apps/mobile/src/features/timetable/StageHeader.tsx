@@ -1,0 +1,41 @@
+import type { GridColumn } from '@mikor/schedule';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { StageLabel } from '../../shared/components/StageLabel';
+import { MIN_TOUCH_SIZE } from '../../shared/theme/tokens';
+import { Touchable } from '../../shared/ui/Touchable';
+import { AXIS_WIDTH, type ColumnMetrics } from './column-metrics';
+
+interface StageHeaderProps {
+  columns: GridColumn[];
+  metrics: ColumnMetrics;
+  scrollX: SharedValue<number>;
+  onPressStage: (columnIndex: number) => void;
+}
+
+/** Follows the columns' scroll offset on the UI thread. A name is a button that scrolls to its column. */
+export const StageHeader = memo(function StageHeader({ columns, metrics, scrollX, onPressStage }: StageHeaderProps) {
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
+  return (
+    <View style={styles.viewport}>
+      <Animated.View style={[styles.row, { width: metrics.contentWidth }, animatedStyle]}>
+        {columns.map(({ stage }, columnIndex) => (
+          <Touchable
+            key={stage.id}
+            onPress={() => onPressStage(columnIndex)}
+            style={[styles.stage, { width: metrics.columnWidth }]}
+          >
+            <StageLabel stage={stage} />
+          </Touchable>
+        ))}
+      </Animated.View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  viewport: { marginLeft: AXIS_WIDTH, overflow: 'hidden' },
+  row: { flexDirection: 'row' },
+  stage: { minHeight: MIN_TOUCH_SIZE, paddingLeft: 4, paddingRight: 10, justifyContent: 'center' },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { GRID_PADDING } from './column-metrics';
+import type { BlockFrame } from './grid-layers';
+
+interface StickyLabelProps {
+  frame: BlockFrame;
+  scrollY: SharedValue<number>;
+  children: ReactNode;
+}
+
+/** Keeps a block's label in view while the block's top is scrolled away. It moves on the UI thread. */
+export function StickyLabel({ frame: { top, height }, scrollY, children }: StickyLabelProps) {
+  const labelHeight = useSharedValue(height);
+  const animatedStyle = useAnimatedStyle(() => {
+    const hiddenHeight = scrollY.get() - GRID_PADDING.top - top;
+    return { transform: [{ translateY: Math.max(0, Math.min(hiddenHeight, height - labelHeight.get())) }] };
+  });
+  return (
+    <Animated.View style={animatedStyle} onLayout={(event) => labelHeight.set(event.nativeEvent.layout.height)}>
+      {children}
+    </Animated.View>
+  );
+}

@@ -1,0 +1,44 @@
+import { TEXT_VARIANTS } from '../../shared/theme/text-styles';
+
+export const LABEL_PADDING = 6;
+
+/** Below this width, such as a lane of overlapping acts, text is smaller and only the start time fits. */
+const NARROW_WIDTH = 100;
+const MIN_LABELLED_WIDTH = 44;
+const MIN_WIDTH_FOR_INLINE_RANGE = 140;
+const MAX_TITLE_LINE_COUNT = 4;
+
+export interface LabelLayout {
+  /** `inline` puts the title and the time on one line. */
+  arrangement: 'none' | 'inline' | 'stacked';
+  isNarrow: boolean;
+  titleLineCount: number;
+  time: 'none' | 'start' | 'range';
+  showsGenre: boolean;
+}
+
+/** Decides what fits in a block: a shorter one drops the genre, then goes to one line. */
+export function computeLabelLayout(width: number, height: number, fontScale: number): LabelLayout {
+  const titleLineHeight = TEXT_VARIANTS.gridTitle.lineHeight * fontScale;
+  const detailLineHeight = TEXT_VARIANTS.gridDetail.lineHeight * fontScale;
+  const textWidth = width / fontScale;
+  const isNarrow = textWidth < NARROW_WIDTH;
+  const titleHeight = height - 2 * LABEL_PADDING - detailLineHeight;
+
+  if (textWidth < MIN_LABELLED_WIDTH) {
+    return { arrangement: 'none', isNarrow, titleLineCount: 0, time: 'none', showsGenre: false };
+  }
+  if (titleHeight < titleLineHeight) {
+    const time = textWidth >= MIN_WIDTH_FOR_INLINE_RANGE ? 'range' : 'start';
+    return { arrangement: 'inline', isNarrow, titleLineCount: 1, time: isNarrow ? 'none' : time, showsGenre: false };
+  }
+  const showsGenre = !isNarrow && titleHeight >= 2 * titleLineHeight + detailLineHeight;
+  const lineCount = Math.floor((titleHeight - (showsGenre ? detailLineHeight : 0)) / titleLineHeight);
+  return {
+    arrangement: 'stacked',
+    isNarrow,
+    titleLineCount: Math.min(lineCount, MAX_TITLE_LINE_COUNT),
+    time: isNarrow ? 'start' : 'range',
+    showsGenre,
+  };
+}

@@ -1,0 +1,53 @@
+import { useCallback, useRef, useState } from 'react';
+import { useAnimatedScrollHandler, useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import type Animated from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { getColumnScrollX, getLeadingColumnIndex, type ColumnMetrics } from './column-metrics';
+import { useInitialOffset } from './use-initial-offset';
+
+/** The horizontal scroll state. `onUserScroll` reports only columns that the user chose, not those of `scrollToColumn`. */
+export function useColumnScroll(
+  metrics: ColumnMetrics,
+  initialColumnIndex: number,
+  onUserScroll: (columnIndex: number) => void,
+) {
+  const { columnWidth } = metrics;
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const [initialOffset] = useState(() => ({ x: getColumnScrollX(metrics, initialColumnIndex), y: 0 }));
+  const [leadingIndex, setLeadingIndex] = useState(() => getLeadingColumnIndex(columnWidth, initialOffset.x));
+  const scrollX = useSharedValue(initialOffset.x);
+  /** Set while a scroll that the app started is under way. */
+  const targetIndexRef = useRef<number>(undefined);
+
+  function handleLeadingIndexChange(index: number) {
+    setLeadingIndex(index);
+    if (targetIndexRef.current === undefined) onUserScroll(index);
+    else if (targetIndexRef.current === index) targetIndexRef.current = undefined;
+  }
+
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    const previousIndex = getLeadingColumnIndex(columnWidth, scrollX.get());
+    const index = getLeadingColumnIndex(columnWidth, contentOffset.x);
+    scrollX.set(contentOffset.x);
+    if (index !== previousIndex) scheduleOnRN(handleLeadingIndexChange, index);
+  });
+
+  const scrollToColumn = useCallback(
+    (columnIndex: number) => {
+      const x = getColumnScrollX(metrics, columnIndex);
+      const targetIndex = getLeadingColumnIndex(columnWidth, x);
+      const isAtTarget = targetIndex === getLeadingColumnIndex(columnWidth, scrollX.get());
+      targetIndexRef.current = isAtTarget ? undefined : targetIndex;
+      scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    },
+    [metrics, columnWidth, scrollX, isMotionReduced],
+  );
+
+  function cancelAppScroll() {
+    targetIndexRef.current = undefined;
+  }
+
+  useInitialOffset(scrollViewRef, initialOffset);
+  return { scrollViewRef, initialOffset, scrollX, leadingIndex, handleScroll, scrollToColumn, cancelAppScroll };
+}

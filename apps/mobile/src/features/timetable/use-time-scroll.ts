@@ -1,0 +1,43 @@
+import { getGridOffset, isRunning, type DayLayout } from '@mikor/schedule';
+import { useEffect, useRef, useState } from 'react';
+import { useAnimatedScrollHandler, useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import type Animated from 'react-native-reanimated';
+import { useRuntime } from '../../store/hooks';
+import { GRID_PADDING } from './column-metrics';
+import { useInitialOffset } from './use-initial-offset';
+
+/** The now line rests this far down the viewport, which leaves more room for what is to come. */
+const NOW_LINE_VIEWPORT_RATIO = 0.3;
+
+/** The vertical scroll state. It starts at the now line, or at the top on another day. */
+export function useTimeScroll({ day, height }: DayLayout, viewportHeight: number) {
+  const { store } = useRuntime();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
+
+  function getNowScrollY(): number {
+    const { now } = store.getState();
+    if (!isRunning(day, now)) return 0;
+    const maxScrollY = GRID_PADDING.top + height + GRID_PADDING.bottom - viewportHeight;
+    return Math.max(0, Math.min(getGridOffset(day, now) - viewportHeight * NOW_LINE_VIEWPORT_RATIO, maxScrollY));
+  }
+
+  const [initialOffset] = useState(() => ({ x: 0, y: getNowScrollY() }));
+  const scrollY = useSharedValue(initialOffset.y);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y));
+
+  // When an update moves the day's first start, the same hours stay in view.
+  const previousStartRef = useRef(day.startsAt);
+  useEffect(() => {
+    const shift = getGridOffset(day, previousStartRef.current);
+    previousStartRef.current = day.startsAt;
+    if (shift !== 0) scrollViewRef.current?.scrollTo({ y: Math.max(0, scrollY.get() + shift), animated: false });
+  }, [day, scrollY]);
+
+  function scrollToNow() {
+    scrollViewRef.current?.scrollTo({ y: getNowScrollY(), animated: !isMotionReduced });
+  }
+
+  useInitialOffset(scrollViewRef, initialOffset);
+  return { scrollViewRef, initialOffset, scrollY, handleScroll, scrollToNow };
+}

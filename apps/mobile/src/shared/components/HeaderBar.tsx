@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layoutStyles } from '../ui/layout-styles';
+
+interface HeaderBarProps {
+  children: ReactNode;
+  /** Spans the window instead of the centred column. */
+  isFullWidth?: boolean;
+}
+
+/** The row of controls below the status bar. */
+export function HeaderBar({ children, isFullWidth }: HeaderBarProps) {
+  const insets = useSafeAreaInsets();
+  return <View style={[!isFullWidth && layoutStyles.column, styles.bar, { marginTop: insets.top }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 56, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,78 @@
+import { memo, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { FIXED_COLORS } from '../theme/tokens';
+import { SKY_PALETTES, type SkyName } from './sky-palettes';
+
+const ARTWORK_WIDTH = 390;
+const ARTWORK_HEIGHT = 420;
+
+const BACK_DUNE = 'M0 392c50-16 96-14 150-4s96-4 140-12 74-2 100 6v38H0z';
+const MIDDLE_DUNE = 'M0 398c60 8 110 8 170 0s140-16 220-2v24H0z';
+const FRONT_DUNE = 'M0 406c70-8 130 0 200 4s130-10 190-8v18H0z';
+const MOON = 'M262 318a19 19 0 1 0 22 25 16 16 0 0 1-22-25z';
+const MOON_COLOR = '#F2EEFF';
+const PALM =
+  'M-2 0C0-14 1-28 6-41l2.4.8C5-27 4-14 3.5 0zM7-41C0-50-11-49-18-40c8-4 16-4 25-1zM7-41c-8-2-17 3-19 13 5-7 11-11 19-13z' +
+  'M7-41c-1-8-6-14-14-15 6 4 10 9 14 15zM7-41c3-9 10-13 18-11-7 1-13 5-18 11zM7-41c9-5 19-2 24 7-8-5-15-7-24-7z' +
+  'M7-41c8 1 14 7 14 17-3-7-8-13-14-17z';
+
+function Stars({ count, width, limitY }: { count: number; width: number; limitY: number }) {
+  // Irrational steps scatter the stars evenly, and identically on every render.
+  return Array.from({ length: count }, (_, index) => (
+    <Circle
+      key={index}
+      cx={((index * 0.618034 + 0.05) % 1) * width}
+      cy={((index * index * 0.414214 + 0.1) % 1) * limitY}
+      r={index % 5 === 0 ? 1.2 : 0.7}
+      fill={FIXED_COLORS.light}
+      opacity={index % 3 === 0 ? 0.85 : 0.45}
+    />
+  ));
+}
+
+interface SkyProps {
+  name: SkyName;
+  width: number;
+}
+
+/** Fills its parent, anchored at the bottom. The dunes stretch to `width`; the sun and palms keep their size. */
+export const Sky = memo(function Sky({ name, width }: SkyProps) {
+  const { gradient, dunes, palms, sun, starCount, starLimitY } = SKY_PALETTES[name];
+  const gradientId = useId();
+  const stretch = `scale(${width / ARTWORK_WIDTH} 1)`;
+  const alignRight = `translate(${width - ARTWORK_WIDTH} 0)`;
+
+  return (
+    <View aria-hidden style={[styles.container, { backgroundColor: gradient[0] }]}>
+      <View>
+        <Svg width={width} height={ARTWORK_HEIGHT}>
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset={0.3} stopColor={gradient[0]} />
+              <Stop offset={0.68} stopColor={gradient[1]} />
+              <Stop offset={0.97} stopColor={gradient[2]} />
+            </LinearGradient>
+          </Defs>
+          <Rect width={width} height={ARTWORK_HEIGHT} fill={`url(#${gradientId})`} />
+          <Stars count={starCount} width={width} limitY={starLimitY} />
+          <G transform={alignRight}>
+            {sun && <Circle cx={268} cy={sun.centreY} r={44} fill={sun.color} opacity={0.25} />}
+            {sun ? <Circle cx={268} cy={sun.centreY} r={27} fill={sun.color} /> : <Path d={MOON} fill={MOON_COLOR} />}
+          </G>
+          <Path d={BACK_DUNE} fill={dunes[0]} transform={stretch} />
+          <Path d={MIDDLE_DUNE} fill={dunes[1]} transform={stretch} />
+          <G transform={alignRight} fill={palms}>
+            <Path d={PALM} transform="translate(338 406) scale(1.05)" />
+            <Path d={PALM} transform="translate(362 407) scale(0.7)" />
+          </G>
+          <Path d={FRONT_DUNE} fill={dunes[2]} transform={stretch} />
+        </Svg>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, overflow: 'hidden', justifyContent: 'flex-end' },
+});
