@@ -1,6 +1,6 @@
 import { parseSchedule, type SchedulePayload } from '@mikor/schedule';
 import { openDatabase } from '../src/database/connection';
-import { readScheduleVersion } from '../src/database/read-programme';
+import { hasStages, readScheduleVersion } from '../src/database/read-programme';
 import { replaceProgramme, withScheduleLock } from '../src/database/write-programme';
 
 /** Loads `payload` only if the tables are empty, and returns whether it did. */
@@ -11,8 +11,7 @@ export async function seedDatabase(databaseUrl: string, payload: SchedulePayload
   try {
     return await withScheduleLock(database, async (transaction) => {
       // Sets cannot exist without a stage.
-      const stage = await transaction.selectFrom('stages').select('id').executeTakeFirst();
-      if (stage || (await readScheduleVersion(transaction))) return false;
+      if ((await hasStages(transaction)) || (await readScheduleVersion(transaction))) return false;
       await replaceProgramme(transaction, { festival: festivalDetails, stages, sets });
       return true;
     });

@@ -40,6 +40,10 @@ export async function readScheduleVersion(database: Database): Promise<number | 
   return row?.scheduleVersion;
 }
 
+export async function hasStages(database: Database): Promise<boolean> {
+  return (await database.selectFrom('stages').select('id').executeTakeFirst()) !== undefined;
+}
+
 /** The sets that were deleted and have not returned. */
 export async function readRemovedSets(database: Database): Promise<ScheduleSet[]> {
   const rows = await database

@@ -6,7 +6,7 @@ import { formatWallClock } from '../wall-clock';
 export type Cell = string | number | Date;
 
 /** Day 0 of Excel's two date systems. A cell that holds only a time counts from there. */
-export const EXCEL_EPOCH_1900 = Date.UTC(1899, 11, 30);
+const EXCEL_EPOCH_1900 = Date.UTC(1899, 11, 30);
 const EXCEL_EPOCH_1904 = Date.UTC(1904, 0, 1);
 
 function formatDateCell(cell: Date): string {
@@ -22,6 +22,12 @@ function formatDateCell(cell: Date): string {
 
 export function formatCell(cell: Cell | undefined): string {
   return cell instanceof Date ? formatDateCell(cell) : cleanText(String(cell ?? ''));
+}
+
+/** Excel shows a date cell that has lost its format as a day count, such as 46248.875. */
+export function restoreDateCell(cell: Cell): Cell {
+  const text = formatCell(cell).replace(',', '.');
+  return /^\d{5}(\.\d+)?$/.test(text) ? new Date(EXCEL_EPOCH_1900 + Number(text) * DAY_MS) : cell;
 }
 
 export function isBlank(cell: Cell | undefined): boolean {

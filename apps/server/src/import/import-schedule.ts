@@ -1,5 +1,5 @@
 import type { Database } from '../database/connection';
-import { readProgramme, readRemovedSets } from '../database/read-programme';
+import { hasStages, readProgramme, readRemovedSets, readScheduleVersion } from '../database/read-programme';
 import type { Programme, StoredProgramme } from '../programme';
 import { UserError } from '../user-error';
 import { diffProgrammes, hasChanges, listWholeRemovals, type ProgrammeDiff } from './diff-programmes';
@@ -39,6 +39,16 @@ function assertRemovalsAllowed(diff: ProgrammeDiff, next: Programme, options: Im
   );
 }
 
+/** Without a festival row there is no preview or backup of the other tables, and an import would empty them. */
+async function assertNoOrphanedStages({ database, options }: ImportJob): Promise<void> {
+  // The second read covers a first import that has committed in the meantime.
+  if (options.allowRemovals || !(await hasStages(database)) || (await readScheduleVersion(database))) return;
+  throw new UserError(
+    'Nothing was published. The database has stages but no festival. ' +
+      'Insert the festival with SQL, or pass --allow-removals to replace the stages and their sets.',
+  );
+}
+
 async function confirmPublication({ options, terminal }: ImportJob): Promise<boolean> {
   if (options.dryRun) return false;
   return options.yes || (await terminal.choose('Publish these changes?', ['yes', 'no'])) === 'yes';
@@ -60,6 +70,7 @@ function printPublication({ scheduleVersion, backupPath }: Publication, terminal
 export async function importSchedule(job: ImportJob): Promise<void> {
   const { database, options, terminal } = job;
   const stored = await readProgramme(database);
+  if (!stored) await assertNoOrphanedStages(job);
   const next = await planImport(job, stored);
   const diff = diffProgrammes(stored, next);
   if (!hasChanges(diff)) return terminal.print(`No changes. The version stays ${stored?.revision.scheduleVersion}.`);

@@ -1,5 +1,5 @@
-import { DAY_MS, getDateParts, type IsoDate } from '@mikor/schedule';
-import { CellError, EXCEL_EPOCH_1900 } from './cell';
+import { getDateParts, type IsoDate } from '@mikor/schedule';
+import { CellError } from './cell';
 import type { FestivalCalendar } from './festival-calendar';
 import { foldText } from './match-key';
 
@@ -99,10 +99,7 @@ function listCandidateDates(tokens: DateTokens, calendar: FestivalCalendar): Iso
 /** The one reading of `text` that falls near the festival. */
 export function parseDate(text: string, calendar: FestivalCalendar): IsoDate {
   const tokens = tokenizeDate(text);
-  // Excel shows a date cell that has lost its format as a day count.
-  const candidates = /^\d{5}$/.test(text)
-    ? [new Date(EXCEL_EPOCH_1900 + Number(text) * DAY_MS).toISOString().slice(0, 10)]
-    : listCandidateDates(tokens, calendar);
+  const candidates = listCandidateDates(tokens, calendar);
   if (candidates.length === 0) throw new CellError(EXPECTED_DATE);
 
   const [date, otherDate] = calendar.selectPlausibleDates(candidates);

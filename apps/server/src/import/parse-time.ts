@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS, type IsoDate } from '@mikor/schedule';
-import { CellError, formatCell, type Cell } from './cell';
+import { CellError, formatCell, restoreDateCell, type Cell } from './cell';
 import type { FestivalCalendar } from './festival-calendar';
 import { parseDate } from './parse-date';
 
@@ -61,7 +61,8 @@ function splitTimeCell(text: string) {
 
 /** A time of day, with a date before it or in brackets after it if the cell has one. */
 export function parseTimeCell(cell: Cell, calendar: FestivalCalendar): CellTime {
-  const text = typeof cell === 'number' ? formatNumberAsClock(cell) : formatCell(cell);
+  const value = restoreDateCell(cell);
+  const text = typeof value === 'number' ? formatNumberAsClock(value) : formatCell(value);
   const { clock, dateText, offsetText } = splitTimeCell(text);
   if (clock === undefined) throw new CellError(EXPECTED_TIME);
   return {
@@ -73,7 +74,7 @@ export function parseTimeCell(cell: Cell, calendar: FestivalCalendar): CellTime 
 
 /** A date. Workbooks and database exports append midnight to it. */
 export function parseDateCell(cell: Cell, calendar: FestivalCalendar): IsoDate {
-  const text = formatCell(cell);
+  const text = formatCell(restoreDateCell(cell));
   const { clock, dateText } = splitTimeCell(text);
   return parseDate(clock === 0 && dateText ? dateText : text, calendar);
 }

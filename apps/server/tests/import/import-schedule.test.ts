@@ -1,0 +1,197 @@
+import { join } from 'node:path';
+import { createPayload } from '@mikor/schedule/dev';
+import { describe, expect, test } from 'vitest';
+import { PACKAGE_DIRECTORY } from '../helpers/child-process';
+import { readSets, readTitles, readVersion } from '../helpers/fixtures';
+import { createSetAt, HEADER } from '../helpers/plan-rows';
+import { setUpCommand } from '../helpers/schedule-command';
+
+const payload = createPayload({
+  sets: [
+    createSetAt('lumen', 'Lumen', '14T20:00'),
+    createSetAt('dust', 'Dust', '14T21:00', { genre: 'Dub' }),
+    createSetAt('tide', 'Tide', '14T22:00', { stageId: 'wadi' }),
+    createSetAt('atlas', 'Atlas', '15T20:00'),
+  ],
+});
+const TITLES = ['Lumen', 'Dust', 'Tide', 'Atlas'];
+const ROWS = {
+  lumen: '2026-08-14,Oasis,20:00,21:00,Lumen',
+  dust: '2026-08-14,Oasis,21:00,22:00,Dust',
+  tide: '2026-08-14,Wadi,22:00,23:00,Tide',
+  atlas: '2026-08-15,Oasis,20:00,21:00,Atlas',
+};
+
+function createCsv(overrides = {}) {
+  return [HEADER, ...Object.values({ ...ROWS, ...overrides })].join('\n');
+}
+
+describe('publishing', () => {
+  test('the first import creates the tables', async () => {
+    const { database, importFile } = await setUpCommand();
+    await importFile('all.json', payload, '--yes');
+    expect(await readTitles(database)).toEqual(TITLES);
+  });
+
+  test("the documentation's templates import into an empty database", async () => {
+    const { database, importPath } = await setUpCommand();
+    await importPath(join(PACKAGE_DIRECTORY, '../../docs/templates/festival.json'), '--yes');
+    await importPath(join(PACKAGE_DIRECTORY, '../../docs/templates/sets.csv'), '--yes');
+    expect(await readSets(database)).toHaveLength(5);
+  });
+
+  test('a spreadsheet needs a festival first', async () => {
+    const { importFile } = await setUpCommand();
+    await expect(importFile('sets.csv', createCsv(), '--yes')).rejects.toThrow('from a JSON file first');
+  });
+
+  test.each([
+    ['an unchanged file', createCsv(), ['--yes']],
+    ['--dry-run', createCsv({ dust: '' }), ['--yes', '--dry-run']],
+    ['the answer no', createCsv({ dust: '' }), []],
+  ])('%s leaves the version', async (_, csv, options) => {
+    const { database, importFile } = await setUpCommand(payload, () => 'no');
+    const previousVersion = await readVersion(database);
+    await importFile('sets.csv', csv, ...options);
+    expect(await readVersion(database)).toBe(previousVersion);
+  });
+
+  test('one invalid row keeps the valid changes unpublished', async () => {
+    const { database, importFile } = await setUpCommand(payload);
+    const csv = createCsv({ dust: '', added: '2026-08-14,Dome,12:00,13:00,Neon' });
+    await expect(importFile('sets.csv', csv, '--yes')).rejects.toThrow('Nothing was published');
+    expect(await readTitles(database)).toEqual(TITLES);
+  });
+
+  test('the printed command restores the previous schedule', async () => {
+    const { database, importFile, importPath } = await setUpCommand(payload, () => 'yes');
+    const previousSets = await readSets(database);
+    const output = await importFile('sets.csv', createCsv({ dust: '2026-08-16,Oasis,12:00,13:00,Neon' }));
+    await importPath(.../npm run schedule -- import (.*)/.exec(output)[1].split(' '));
+    expect(await readSets(database)).toEqual(previousSets);
+  });
+
+  test('nothing is published if the backup cannot be saved', async () => {
+    const { database, directory, importFile } = await setUpCommand(payload);
+    const options = ['--yes', '--backup-directory', join(directory, 'sets.csv')];
+    await expect(importFile('sets.csv', createCsv({ dust: '' }), ...options)).rejects.toThrow('Cannot save');
+    expect(await readTitles(database)).toEqual(TITLES);
+  });
+
+  test('an SQL edit during the question is not overwritten', async () => {
+    let questionCount = 0;
+    const { database, importFile } = await setUpCommand(payload, async () => {
+      if (questionCount++ === 0) await database.query("UPDATE sets SET genre = 'Edited' WHERE id = 'lumen'");
+      return 'yes';
+    });
+    await importFile('sets.csv', createCsv({ dust: '' }));
+    expect(await database.query('SELECT id, genre FROM sets WHERE genre IS NOT NULL')).toEqual([
+      { id: 'lumen', genre: 'Edited' },
+    ]);
+  });
+
+  test('a removed set returns with its ID and its stored values', async () => {
+    const { database, importFile } = await setUpCommand(payload);
+    const previousSets = await readSets(database);
+    await importFile('sets.csv', createCsv({ dust: '' }), '--yes');
+    await importFile('sets.csv', createCsv(), '--yes');
+    expect(await readSets(database)).toEqual(previousSets);
+  });
+});
+
+describe('the preview', () => {
+  test('lists the changes, the overlaps and the day of a sunrise set', async () => {
+    const { importFile } = await setUpCommand(payload);
+    const csv = createCsv({
+      lumen: '2026-08-14,Wadi,21:30,22:30,Lumen',
+      dust: '2026-08-15,Oasis,05:00,06:00,Sunrise',
+      atlas: ROWS.atlas.toUpperCase(),
+    });
+    const output = await importFile('sets.csv', csv, '--dry-run', '--date-basis', 'calendar');
+    expect(output.split('\n').slice(1)).toEqual([
+      'Added (1):',
+      '  "Sunrise": oasis, Saturday 2026-08-15 05:00–06:00, festival day Friday 2026-08-14',
+      'Moved (1):',
+      '  "Lumen": oasis, Friday 2026-08-14 20:00–21:00 → wadi, Friday 2026-08-14 21:30–22:30',
+      'Renamed (1):',
+      '  "Atlas" → "ATLAS": oasis, Saturday 2026-08-15 20:00–21:00',
+      'Removed (1):',
+      '  "Dust": oasis, Friday 2026-08-14 21:00–22:00',
+      'Overlaps on one stage (1):',
+      '  "Tide": wadi, Friday 2026-08-14 22:00–23:00 overlaps "Lumen", until 22:30',
+      'Sets: 1 added, 1 moved, 1 renamed, 0 edited, 1 removed; 4 in total.',
+      'Nothing was published.',
+    ]);
+  });
+
+  test('points out a duplicate row', async () => {
+    const { importFile } = await setUpCommand(payload);
+    expect(await importFile('sets.csv', createCsv({ copy: ROWS.dust }), '--dry-run')).toContain('is listed twice');
+  });
+
+  test('warns when a title comes with a new ID', async () => {
+    const { importFile } = await setUpCommand(payload);
+    const sets = payload.sets.map((set) => ({ ...set, id: set.id.replace('dust', 'other') }));
+    expect(await importFile('all.json', { ...payload, sets }, '--dry-run')).toMatch(
+      /loses its favourites.*\n.*"dust" → "other"/,
+    );
+  });
+});
+
+describe('removing a whole day or stage', () => {
+  test.each([
+    ['atlas', 'the day Saturday 2026-08-15'],
+    ['tide', 'the stage wadi'],
+  ])('without %s, the file is refused', async (id, removal) => {
+    const { importFile } = await setUpCommand(payload);
+    await expect(importFile('sets.csv', createCsv({ [id]: '' }), '--yes')).rejects.toThrow(`would remove ${removal}.`);
+  });
+
+  test('is refused for JSON too', async () => {
+    const { importFile } = await setUpCommand(payload);
+    const document = { festival: payload.festival, stages: payload.stages.slice(0, 2) };
+    await expect(importFile('stages.json', document, '--yes')).rejects.toThrow('the stage yoga-terrace');
+  });
+
+  test('is refused when the festival row is missing', async () => {
+    const { database, importFile } = await setUpCommand(payload);
+    await database.query('DELETE FROM festivals');
+    await expect(importFile('stages.json', { ...payload, sets: undefined }, '--yes')).rejects.toThrow(
+      'but no festival',
+    );
+  });
+
+  test('works with --allow-removals', async () => {
+    const { database, importFile } = await setUpCommand(payload);
+    await importFile('sets.csv', createCsv({ atlas: '' }), '--yes', '--allow-removals');
+    expect(await readTitles(database)).toEqual(['Lumen', 'Dust', 'Tide']);
+  });
+});
+
+describe('a new title in the slot of an old one', () => {
+  const csv = createCsv({ dust: '2026-08-14,Oasis,21:00,22:00,Dusk' });
+  const readId = async (database) => (await database.query("SELECT id FROM sets WHERE title_en = 'Dusk'"))[0].id;
+  const OUTCOMES = [
+    ['keep-id', 'dust'],
+    ['new-id', 'dusk-2026-08-14'],
+  ];
+
+  test('stops --yes and names the option', async () => {
+    const { importFile } = await setUpCommand(payload);
+    await expect(importFile('sets.csv', csv, '--yes')).rejects.toThrow(/Row 3: "Dust" → "Dusk".*--title-change/s);
+  });
+
+  test.each(OUTCOMES)('with --title-change %s has the ID %s', async (policy, id) => {
+    const { database, importFile } = await setUpCommand(payload);
+    await importFile('sets.csv', csv, '--yes', '--title-change', policy);
+    expect(await readId(database)).toBe(id);
+  });
+
+  test.each(OUTCOMES)('after the answer %s has the ID %s', async (answer, id) => {
+    const { database, importFile } = await setUpCommand(payload, (question) =>
+      question.includes('Dusk') ? answer : 'yes',
+    );
+    await importFile('sets.csv', csv);
+    expect(await readId(database)).toBe(id);
+  });
+});
