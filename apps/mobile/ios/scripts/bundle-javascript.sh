@@ -4,7 +4,7 @@ set -e
 
 if [[ "$CONFIGURATION" == Debug ]]; then
   # The bundle that a device falls back on when it cannot reach Metro.
-  ENTRY_FILE=$(cd "$PROJECT_DIR/.." && ls dev/index.[jt]s*)
+  ENTRY_FILE=dev/index.tsx
 else
   ENTRY_FILE=index.js
   # Xcode's PATH lacks npm, which is installed beside node.
