@@ -6,7 +6,7 @@ import { useTheme } from '../shared/theme/use-theme';
 import { AppText } from '../shared/ui/AppText';
 import { Icon, type IconName } from '../shared/ui/Icon';
 
-const TAB_BAR_HEIGHT = 54;
+const TAB_BAR_HEIGHT = 57;
 
 export const LINKING_CONFIG: LinkingOptions<StackRoutes>['config'] = {
   // A link straight to an act gets the tabs beneath it, for the back action.

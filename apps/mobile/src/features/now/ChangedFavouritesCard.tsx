@@ -14,7 +14,6 @@ import { useTheme } from '../../shared/theme/use-theme';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { IconButton } from '../../shared/ui/IconButton';
-import { layoutStyles } from '../../shared/ui/layout-styles';
 import { Touchable } from '../../shared/ui/Touchable';
 import { dismissFavouriteChanges } from '../../store/favourites';
 import { useAppState, useNow, useRuntime } from '../../store/hooks';
@@ -80,7 +79,7 @@ export function ChangedFavouritesCard({ schedule }: { schedule: Schedule }) {
     <View style={[styles.card, { backgroundColor: colors.warningSurface }]}>
       <View style={styles.heading}>
         <Icon name="changed" size={18} color={colors.warning} />
-        <AppText role="heading" variant="caption" weight="bold" color={colors.warning} style={layoutStyles.fill}>
+        <AppText role="heading" variant="caption" weight="bold" color={colors.warning} style={styles.title}>
           {strings.changes.formatTitle(changes.length)}
         </AppText>
         <IconButton
@@ -105,6 +104,7 @@ export function ChangedFavouritesCard({ schedule }: { schedule: Schedule }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 16, paddingTop: 2, paddingBottom: 8, borderRadius: RADIUS.card },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8, marginRight: -12, marginBottom: -4 },
+  title: { flex: 1, paddingVertical: 10 },
   row: { minHeight: MIN_TOUCH_SIZE, paddingBottom: 6 },
   previousValue: { textDecorationLine: 'line-through' },
 });

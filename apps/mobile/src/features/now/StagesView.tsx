@@ -22,7 +22,7 @@ function WelcomeBanner({ schedule: { firstAct }, today, color }: SkyTextProps) {
       <AppText role="heading" variant="display" color={color}>
         {strings.now.welcome}
       </AppText>
-      <AppText color={color} style={styles.welcomeMessage}>
+      <AppText color={color} maxFontSizeMultiplier={1.4} style={styles.welcomeMessage}>
         {strings.now.formatWelcome(startText)}
       </AppText>
     </View>

@@ -29,12 +29,14 @@ function LanguageCard() {
         <AppText weight="semibold" style={layoutStyles.fill}>
           {strings.settings.language}
         </AppText>
-        <SegmentedControl
-          label={strings.settings.language}
-          options={LANGUAGE_OPTIONS}
-          value={strings.language}
-          onChange={(language) => updatePrefs(runtime, { language })}
-        />
+        <View style={styles.languageControl}>
+          <SegmentedControl
+            label={strings.settings.language}
+            options={LANGUAGE_OPTIONS}
+            value={strings.language}
+            onChange={(language) => updatePrefs(runtime, { language })}
+          />
+        </View>
       </View>
     </Card>
   );
@@ -87,5 +89,6 @@ export function SettingsScreen({ deviceSections }: { deviceSections?: ReactNode 
 const styles = StyleSheet.create({
   content: { paddingTop: 4, paddingBottom: 20, gap: 18 },
   languageRow: { paddingVertical: 7, marginRight: -7 },
+  languageControl: { width: 112 },
   notice: { paddingVertical: 12 },
 });

@@ -1,6 +1,7 @@
 import { formatBudapestTime, type ScheduleSet } from '@mikor/schedule';
 import { StyleSheet, View } from 'react-native';
 import { formatTimeRange } from '../../shared/i18n/format';
+import type { TextVariant } from '../../shared/theme/text-styles';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { LABEL_PADDING, type LabelLayout } from './label-layout';
@@ -20,6 +21,11 @@ interface ActLabelProps {
   colors: LabelColors;
 }
 
+function getTitleVariant({ isNarrow, arrangement }: LabelLayout): TextVariant {
+  if (isNarrow) return 'gridCompact';
+  return arrangement === 'inline' ? 'gridDetail' : 'gridTitle';
+}
+
 export function ActLabel({ act, title, isFavourite, layout, colors }: ActLabelProps) {
   // The fill behind each text hides the lines that would strike through it.
   const textStyle = [styles.text, { backgroundColor: colors.fill }];
@@ -27,7 +33,7 @@ export function ActLabel({ act, title, isFavourite, layout, colors }: ActLabelPr
 
   const titleText = (
     <AppText
-      variant={isInline || layout.isNarrow ? 'gridDetail' : 'gridTitle'}
+      variant={getTitleVariant(layout)}
       weight="bold"
       color={colors.title}
       numberOfLines={layout.titleLineCount}
@@ -37,7 +43,7 @@ export function ActLabel({ act, title, isFavourite, layout, colors }: ActLabelPr
     </AppText>
   );
   const timeText = layout.time !== 'none' && (
-    <AppText variant={isInline ? 'tabLabel' : 'gridDetail'} color={colors.time} numberOfLines={1} style={textStyle}>
+    <AppText variant={isInline ? 'gridCompact' : 'gridDetail'} color={colors.time} numberOfLines={1} style={textStyle}>
       {layout.time === 'range' ? formatTimeRange(act) : formatBudapestTime(act.startsAt)}
     </AppText>
   );
@@ -47,7 +53,6 @@ export function ActLabel({ act, title, isFavourite, layout, colors }: ActLabelPr
     </View>
   );
 
-  if (layout.arrangement === 'none') return <View style={styles.heartOnly}>{heart}</View>;
   if (isInline) {
     return (
       <View style={styles.inline}>
@@ -79,7 +84,7 @@ const styles = StyleSheet.create({
   text: { maxWidth: '100%', paddingHorizontal: 2 },
   shrink: { flexShrink: 1 },
   stacked: { padding: LABEL_PADDING, alignItems: 'flex-start' },
-  narrow: { paddingHorizontal: 2 },
+  narrow: { paddingHorizontal: 1 },
   titleRow: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
   inline: {
     flex: 1,
@@ -89,5 +94,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   inlineEnd: { flexDirection: 'row', alignItems: 'center' },
-  heartOnly: { paddingTop: 4, alignItems: 'center' },
 });

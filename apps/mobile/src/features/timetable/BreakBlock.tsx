@@ -12,7 +12,7 @@ import { computeLabelLayout } from './label-layout';
 import { StickyLabel } from './StickyLabel';
 
 const HATCH_SPACING = 9;
-const MIN_LABELLED_HEIGHT = 22;
+const MIN_LABELLED_HEIGHT = 21;
 
 function createHatchPath({ width, height }: BlockFrame): string {
   const lineCount = Math.ceil((width + height) / HATCH_SPACING);
@@ -31,7 +31,7 @@ export function BreakBlock({ block, stageName, frame, fontScale, scrollY }: Brea
   const strings = useStrings();
   const { colors } = useTheme();
   const { arrangement } = computeLabelLayout(frame.width, frame.height, fontScale);
-  const isLabelled = arrangement !== 'none' && frame.height >= MIN_LABELLED_HEIGHT;
+  const isLabelled = frame.height >= MIN_LABELLED_HEIGHT;
   const label = (
     <AppText
       variant="gridDetail"

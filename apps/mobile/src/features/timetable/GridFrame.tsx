@@ -9,6 +9,7 @@ import { computeColumnMetrics, GRID_PADDING, isColumnMounted } from './column-me
 import { ColumnBlocks } from './ColumnBlocks';
 import { Gridlines } from './Gridlines';
 import { NowLine } from './NowLine';
+import { splitColumns } from './split-columns';
 import { StageHeader } from './StageHeader';
 import { TimeAxis } from './TimeAxis';
 import { useColumnScroll } from './use-column-scroll';
@@ -32,7 +33,7 @@ interface GridFrameProps {
 /** The stage header, the time axis and the two scroll views around the layers of one day. */
 export function GridFrame({ ref, layout, viewport, initialStageId, onDragStart, onChooseStage }: GridFrameProps) {
   const navigation = useAppNavigation();
-  const { columns } = layout;
+  const columns = useMemo(() => splitColumns(layout.columns), [layout]);
   const metrics = useMemo(() => computeColumnMetrics(viewport.width, columns.length), [viewport.width, columns.length]);
   const findColumnIndex = (stageId: string | undefined) => columns.findIndex((column) => column.stage.id === stageId);
   const openAct = useCallback((setId: string) => navigation.push('ActDetail', { setId }), [navigation]);
@@ -95,7 +96,7 @@ export function GridFrame({ ref, layout, viewport, initialStageId, onDragStart, 
               (column, columnIndex) =>
                 isColumnMounted(metrics, horizontal.leadingIndex, columnIndex) && (
                   <ColumnBlocks
-                    key={column.stage.id}
+                    key={columnIndex}
                     column={column}
                     left={columnIndex * metrics.columnWidth}
                     width={metrics.columnWidth}

@@ -13,8 +13,8 @@ export const Gridlines = memo(function Gridlines({ layout, width }: { layout: Da
   const hourLines = layout.gridlines.filter((gridline) => gridline.isFullHour);
   return (
     <LineLayer top={0} width={width} height={layout.height + 1}>
-      <Path d={createPath(layout.gridlines)} stroke={colors.text} strokeOpacity={0.045} />
-      <Path d={createPath(hourLines)} stroke={colors.text} strokeOpacity={0.08} />
+      <Path d={createPath(layout.gridlines)} stroke={colors.text} strokeOpacity={0.04} />
+      <Path d={createPath(hourLines)} stroke={colors.text} strokeOpacity={0.04} />
     </LineLayer>
   );
 });

@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 16,
+    paddingVertical: 6,
     borderRadius: RADIUS.pill,
     flexDirection: 'row',
     alignItems: 'center',

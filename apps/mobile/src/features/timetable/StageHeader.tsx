@@ -22,11 +22,11 @@ export const StageHeader = memo(function StageHeader({ columns, metrics, scrollX
       <Animated.View style={[styles.row, { width: metrics.contentWidth }, animatedStyle]}>
         {columns.map(({ stage }, columnIndex) => (
           <Touchable
-            key={stage.id}
+            key={columnIndex}
             onPress={() => onPressStage(columnIndex)}
             style={[styles.stage, { width: metrics.columnWidth }]}
           >
-            <StageLabel stage={stage} />
+            <StageLabel stage={stage} maxFontScale={1.15} />
           </Touchable>
         ))}
       </Animated.View>

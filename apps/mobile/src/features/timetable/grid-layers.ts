@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 /** The gutter between neighbouring blocks. */
 const HORIZONTAL_GAP = 4;
-const VERTICAL_GAP = 2;
+const VERTICAL_GAP = 3;
 
 export interface BlockFrame {
   left: number;

@@ -2,15 +2,15 @@ import { TEXT_VARIANTS } from '../../shared/theme/text-styles';
 
 export const LABEL_PADDING = 6;
 
-/** Below this width, such as a lane of overlapping acts, text is smaller and only the start time fits. */
+/** Below this width, such as a lane of overlapping acts, the title is smaller. */
 const NARROW_WIDTH = 100;
-const MIN_LABELLED_WIDTH = 44;
+const MIN_WIDTH_FOR_RANGE = 80;
 const MIN_WIDTH_FOR_INLINE_RANGE = 140;
 const MAX_TITLE_LINE_COUNT = 4;
 
 export interface LabelLayout {
   /** `inline` puts the title and the time on one line. */
-  arrangement: 'none' | 'inline' | 'stacked';
+  arrangement: 'inline' | 'stacked';
   isNarrow: boolean;
   titleLineCount: number;
   time: 'none' | 'start' | 'range';
@@ -25,9 +25,6 @@ export function computeLabelLayout(width: number, height: number, fontScale: num
   const isNarrow = textWidth < NARROW_WIDTH;
   const titleHeight = height - 2 * LABEL_PADDING - detailLineHeight;
 
-  if (textWidth < MIN_LABELLED_WIDTH) {
-    return { arrangement: 'none', isNarrow, titleLineCount: 0, time: 'none', showsGenre: false };
-  }
   if (titleHeight < titleLineHeight) {
     const time = textWidth >= MIN_WIDTH_FOR_INLINE_RANGE ? 'range' : 'start';
     return { arrangement: 'inline', isNarrow, titleLineCount: 1, time: isNarrow ? 'none' : time, showsGenre: false };
@@ -38,7 +35,7 @@ export function computeLabelLayout(width: number, height: number, fontScale: num
     arrangement: 'stacked',
     isNarrow,
     titleLineCount: Math.min(lineCount, MAX_TITLE_LINE_COUNT),
-    time: isNarrow ? 'start' : 'range',
+    time: textWidth >= MIN_WIDTH_FOR_RANGE ? 'range' : 'start',
     showsGenre,
   };
 }

@@ -1,13 +1,10 @@
-import { getGridOffset, isRunning, type DayLayout } from '@mikor/schedule';
+import { getGridOffset, HOUR_MS, isRunning, type DayLayout } from '@mikor/schedule';
 import { useEffect, useRef, useState } from 'react';
 import { useAnimatedScrollHandler, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import { useRuntime } from '../../store/hooks';
 import { GRID_PADDING } from './column-metrics';
 import { useInitialOffset } from './use-initial-offset';
-
-/** The now line rests this far down the viewport, which leaves more room for what is to come. */
-const NOW_LINE_VIEWPORT_RATIO = 0.3;
 
 /** The vertical scroll state. It starts at the now line, or at the top on another day. */
 export function useTimeScroll({ day, height }: DayLayout, viewportHeight: number) {
@@ -19,7 +16,10 @@ export function useTimeScroll({ day, height }: DayLayout, viewportHeight: number
     const { now } = store.getState();
     if (!isRunning(day, now)) return 0;
     const maxScrollY = GRID_PADDING.top + height + GRID_PADDING.bottom - viewportHeight;
-    return Math.max(0, Math.min(getGridOffset(day, now) - viewportHeight * NOW_LINE_VIEWPORT_RATIO, maxScrollY));
+    // The previous full hour leads, unless that pushes the now line out of the viewport's upper half.
+    const previousHour = now - (now % HOUR_MS) - HOUR_MS;
+    const scrollY = Math.max(getGridOffset(day, previousHour), getGridOffset(day, now) - viewportHeight / 2);
+    return Math.max(0, Math.min(scrollY, maxScrollY));
   }
 
   const [initialOffset] = useState(() => ({ x: 0, y: getNowScrollY() }));

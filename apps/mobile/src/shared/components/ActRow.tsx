@@ -57,11 +57,11 @@ export function ActRow({ schedule, act, warning, children, ...accessibilityProps
           </View>
           <View style={[styles.stageBar, { backgroundColor: stageColors.solid }]} />
           <View style={styles.texts}>
-            <AppText variant="bodyLarge" weight="semibold" maxFontSizeMultiplier={1.7} numberOfLines={3}>
+            <AppText variant="bodyLarge" weight="semibold" maxFontSizeMultiplier={1.5} numberOfLines={3}>
               {title}
             </AppText>
-            <AppText variant="caption" color={colors.textSecondary}>
-              <AppText variant="caption" weight="semibold" color={stageColors.solid}>
+            <AppText variant="caption" maxFontSizeMultiplier={1.5} color={colors.textSecondary}>
+              <AppText variant="caption" maxFontSizeMultiplier={1.5} weight="semibold" color={stageColors.solid}>
                 {stageName}
               </AppText>
               {night && ` · ${night}`}

@@ -4,13 +4,19 @@ import { useStrings } from '../i18n/use-strings';
 import { useStageColors } from '../theme/use-theme';
 import { AppText } from '../ui/AppText';
 
-export function StageLabel({ stage }: { stage: Stage }) {
+export function StageLabel({ stage, maxFontScale = 1.7 }: { stage: Stage; maxFontScale?: number }) {
   const strings = useStrings();
   const { solid } = useStageColors(stage.id);
   return (
     <View style={styles.label}>
       <View style={[styles.marker, { backgroundColor: solid }]} />
-      <AppText variant="gridTitle" color={solid} numberOfLines={2} style={styles.name}>
+      <AppText
+        variant="gridTitle"
+        maxFontSizeMultiplier={maxFontScale}
+        color={solid}
+        numberOfLines={2}
+        style={styles.name}
+      >
         {getStageName(stage, strings.language)}
       </AppText>
     </View>

@@ -14,7 +14,7 @@ export const hu: typeof en = {
     dismiss: 'Bezárás',
     retry: 'Újra',
     today: 'Ma',
-    openSettings: 'Beállítások megnyitása',
+    openSettings: 'Engedélyezés',
     openTimetable: 'Irány a program',
     switchLanguage: 'Váltás angolra (EN)',
   },

@@ -27,6 +27,7 @@ export const TEXT_VARIANTS = {
   caption: { fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 2 },
   gridTitle: { fontSize: 14, lineHeight: 18, weight: 'bold', maxScale: GRID_MAX_FONT_SCALE },
   gridDetail: { fontSize: 12, lineHeight: 17, weight: 'semibold', maxScale: GRID_MAX_FONT_SCALE },
+  gridCompact: { fontSize: 11, lineHeight: 14, weight: 'semibold', maxScale: GRID_MAX_FONT_SCALE },
   tabLabel: { fontSize: 11, lineHeight: 14, weight: 'semibold', maxScale: 1.2 },
 } satisfies Record<string, TextVariantStyle>;
 

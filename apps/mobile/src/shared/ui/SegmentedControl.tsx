@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { AppText } from './AppText';
+import { layoutStyles } from './layout-styles';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -26,7 +27,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.selectedSegment }]}>
-              <AppText variant="gridTitle" weight="semibold" color={isSelected ? colors.text : colors.textSecondary}>
+              <AppText
+                style={layoutStyles.centredText}
+                variant="gridTitle"
+                weight="semibold"
+                color={isSelected ? colors.text : colors.textSecondary}
+              >
                 {option.label}
               </AppText>
             </View>
@@ -38,7 +44,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.chip },
-  target: { flexGrow: 1, minWidth: 54, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  track: { flexDirection: 'row', borderRadius: RADIUS.chip },
+  target: { flex: 1, minWidth: 54, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   segment: { flexGrow: 1, paddingHorizontal: 4, borderRadius: 9, alignItems: 'center', justifyContent: 'center' },
 });
