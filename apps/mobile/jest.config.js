@@ -17,6 +17,11 @@ module.exports = {
   roots: ['<rootDir>/tests', '<rootDir>/src'],
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  // Tests never wait in real time. A file's first test transpiles React Native, which is slow on a cold cache.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] },
+  testTimeout: 180_000,
+  clearMocks: true,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
 };
