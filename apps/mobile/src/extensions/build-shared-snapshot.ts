@@ -22,6 +22,15 @@ function buildQrRows(url: string): string[] {
   return Array.from({ length: size }, (_, rowIndex) => data.slice(rowIndex * size, (rowIndex + 1) * size).join(''));
 }
 
+/** The share link is constant, and encoding it costs as much as a hundred sets. */
+const qrRowsByUrl = new Map<string, string[]>();
+
+function getQrRows(url: string): string[] {
+  const rows = qrRowsByUrl.get(url) ?? buildQrRows(url);
+  qrRowsByUrl.set(url, rows);
+  return rows;
+}
+
 function buildLabels(strings: Catalogue): SnapshotLabels {
   return {
     ...strings.widget.labels,
@@ -63,7 +72,7 @@ export function buildSharedSnapshot(
     language,
     favouriteIds,
     labels: buildLabels(strings),
-    qrRows: buildQrRows(shareUrl),
+    qrRows: getQrRows(shareUrl),
     stages: schedule.stages.map((stage) => ({
       id: stage.id,
       name: getStageName(stage, language),

@@ -8,32 +8,31 @@ import {
   type Instant,
   type Schedule,
 } from '@mikor/schedule';
-import { shallow } from 'zustand/vanilla/shallow';
 import type { Catalogue } from '../shared/i18n/catalogues';
 import { formatDateTime, formatIdleActivity, formatTimeRange, prefixDayUnlessToday } from '../shared/i18n/format';
 import type { SnapshotEntry } from './snapshot-format';
 
-type EntryContent = Omit<SnapshotEntry, 'startsAt'>;
-
-function getEntryContent(schedule: Schedule, stageId: string, instant: Instant, strings: Catalogue): EntryContent {
-  const phase = getFestivalPhase(schedule, instant);
-  if (phase === 'post') return { kind: 'over', title: strings.widget.over, subtitle: strings.widget.overSubtitle };
+function buildEntry(schedule: Schedule, stageId: string, startsAt: Instant, strings: Catalogue): SnapshotEntry {
+  const phase = getFestivalPhase(schedule, startsAt);
+  if (phase === 'post')
+    return { startsAt, kind: 'over', title: strings.widget.over, subtitle: strings.widget.overSubtitle };
   if (phase === 'pre') {
     const countdownEndsAt = schedule.firstAct.startsAt;
     const subtitle = formatDateTime(countdownEndsAt, strings);
-    return { kind: 'countdown', title: strings.now.firstSet, subtitle, countdownEndsAt };
+    return { startsAt, kind: 'countdown', title: strings.now.firstSet, subtitle, countdownEndsAt };
   }
 
-  const { activity, nextAct } = getStageStatus(schedule, stageId, instant);
-  const today = getTodayDate(schedule, instant);
+  const { activity, nextAct } = getStageStatus(schedule, stageId, startsAt);
+  const today = getTodayDate(schedule, startsAt);
   const nextSetId = nextAct?.id;
   const nextTimeText = nextAct && prefixDayUnlessToday(formatTimeRange(nextAct), nextAct, today, strings);
   if (activity.kind !== 'act') {
-    return { kind: 'idle', title: formatIdleActivity(activity, today, strings), nextSetId, nextTimeText };
+    return { startsAt, kind: 'idle', title: formatIdleActivity(activity, today, strings), nextSetId, nextTimeText };
   }
 
   const endTimeText = formatBudapestTime(activity.act.endsAt);
   return {
+    startsAt,
     kind: 'act',
     title: getSetTitle(activity.act, strings.language),
     subtitle: strings.widget.formatUntil(endTimeText),
@@ -44,6 +43,16 @@ function getEntryContent(schedule: Schedule, stageId: string, instant: Instant, 
   };
 }
 
+/** The other fields follow from these. A generic comparison took a fifth of the build time without a JIT. */
+function hasSameContent(first: SnapshotEntry, second: SnapshotEntry): boolean {
+  return (
+    first.setId === second.setId &&
+    first.title === second.title &&
+    first.nextSetId === second.nextSetId &&
+    first.nextTimeText === second.nextTimeText
+  );
+}
+
 /** One entry for each boundary at which the stage's widget changes. */
 export function buildStageEntries(
   schedule: Schedule,
@@ -52,11 +61,10 @@ export function buildStageEntries(
   strings: Catalogue,
 ): SnapshotEntry[] {
   const entries: SnapshotEntry[] = [];
-  let previousContent: EntryContent | undefined;
   for (const startsAt of [0, ...listStageBoundaries(schedule, stageId, festivalBoundaries)]) {
-    const content = getEntryContent(schedule, stageId, startsAt, strings);
-    if (!shallow(content, previousContent)) entries.push({ startsAt, ...content });
-    previousContent = content;
+    const entry = buildEntry(schedule, stageId, startsAt, strings);
+    const previousEntry = entries[entries.length - 1];
+    if (!previousEntry || !hasSameContent(entry, previousEntry)) entries.push(entry);
   }
   return entries;
 }
