@@ -12,7 +12,7 @@ import utc from 'dayjs/plugin/utc.js';
 dayjs.extend(utc);
 
 export type FestivalDetails = Omit<Festival, 'lastSetEndsAt' | 'scheduleVersion' | 'updatedAt'>;
-export type Revision = Pick<Festival, 'scheduleVersion' | 'updatedAt'>;
+type Revision = Pick<Festival, 'scheduleVersion' | 'updatedAt'>;
 
 /** What the maintainer edits. Unlike a Schedule, it may have no sets yet. */
 export interface Programme {

@@ -9,7 +9,7 @@ export interface Change<Item> {
   fields: string[];
 }
 
-export interface ListDiff<Item> {
+interface ListDiff<Item> {
   added: Item[];
   changed: Change<Item>[];
   removed: Item[];

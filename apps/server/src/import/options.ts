@@ -4,7 +4,7 @@ export const DATE_BASES = ['calendar', 'festival-day'] as const;
 export type DateBasis = (typeof DATE_BASES)[number];
 
 export const TITLE_CHANGE_POLICIES = ['keep-id', 'new-id'] as const;
-export type TitleChangePolicy = (typeof TITLE_CHANGE_POLICIES)[number];
+type TitleChangePolicy = (typeof TITLE_CHANGE_POLICIES)[number];
 
 export type ColumnOverrides = Partial<Record<Field, string>>;
 
