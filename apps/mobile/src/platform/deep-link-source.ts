@@ -7,11 +7,12 @@ import { createActLink } from '../shared/deep-links';
 export function createDeepLinkSource(): DeepLinkSource {
   const listeners = new Set<(url: string) => void>();
   let undeliveredUrl: string | undefined;
+  let isReadingInitialUrl = false;
 
   function deliverUrl(url: string) {
-    // At launch, a link can arrive before the navigator has subscribed.
-    if (listeners.size === 0) undeliveredUrl = url;
-    listeners.forEach((listener) => listener(url));
+    // At launch, a link can arrive before the navigator has subscribed, or while it still ignores links.
+    if (listeners.size === 0 || isReadingInitialUrl) undeliveredUrl = url;
+    else listeners.forEach((listener) => listener(url));
   }
 
   function handleNotificationEvent({ type, detail }: Event) {
@@ -24,10 +25,11 @@ export function createDeepLinkSource(): DeepLinkSource {
 
   return {
     async getInitialUrl() {
+      isReadingInitialUrl = true;
       const [launchUrl, launchNotification] = await Promise.all([
         Linking.getInitialURL(),
         notifee.getInitialNotification(),
-      ]);
+      ]).finally(() => (isReadingInitialUrl = false));
       const setId = launchNotification?.notification.id;
       const url = undeliveredUrl ?? (setId ? createActLink(setId) : launchUrl);
       undeliveredUrl = undefined;

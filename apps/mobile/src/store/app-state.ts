@@ -35,6 +35,8 @@ export interface AppState {
   isLocationDenied: boolean;
   areRemindersDenied: boolean;
   hasReminderSyncFailed: boolean;
+  /** Rises with each choice in Settings, so that repeating the current choice retries a failed sync. */
+  reminderChoiceCount: number;
 
   /** The failed storage operations by key, kept for a retry. */
   failedSaves: Record<string, () => Promise<void>>;

@@ -17,7 +17,10 @@ import { watchState } from './watch-state';
 export async function setReminderLead(runtime: PhoneRuntime, leadMinutes: ReminderLeadMinutes | null): Promise<void> {
   try {
     const isDenied = leadMinutes !== null && !(await runtime.dependencies.reminderScheduler.requestPermission());
-    runtime.store.setState({ areRemindersDenied: isDenied });
+    runtime.store.setState((state) => ({
+      areRemindersDenied: isDenied,
+      reminderChoiceCount: state.reminderChoiceCount + 1,
+    }));
     updatePrefs(runtime, { reminderLeadMinutes: isDenied ? null : leadMinutes });
   } catch {
     runtime.store.setState({ hasReminderSyncFailed: true });
@@ -57,11 +60,12 @@ async function reconcileReminders(runtime: PhoneRuntime, state: AppState): Promi
 export function startReminderSync(runtime: PhoneRuntime): Unsubscribe {
   return watchState(
     runtime,
-    ({ schedule, favourites, prefs, isForeground }) => [
+    ({ schedule, favourites, prefs, reminderChoiceCount, isForeground }) => [
       schedule,
       favourites,
       prefs.language,
       prefs.reminderLeadMinutes,
+      reminderChoiceCount,
       isForeground,
     ],
     (state) =>

@@ -34,6 +34,7 @@ export function createRuntime<AppDependencies extends Dependencies>(
     isLocationDenied: false,
     areRemindersDenied: false,
     hasReminderSyncFailed: false,
+    reminderChoiceCount: 0,
     failedSaves: {},
     isStorageWarningDismissed: false,
   }));

@@ -9,12 +9,19 @@ const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
 /** Throws if `payload` is invalid. */
 function applyPayload(runtime: Runtime, payload: unknown): RefreshResult {
   const schedule = parseSchedule(payload);
-  const { schedule: cachedSchedule, seenActs: previousSeenActs, favourites } = runtime.store.getState();
+  const {
+    schedule: cachedSchedule,
+    seenActs: previousSeenActs,
+    favourites,
+    areFavouritesLoaded,
+  } = runtime.store.getState();
   if (cachedSchedule && schedule.scheduleVersion <= cachedSchedule.scheduleVersion) return 'unchanged';
 
-  const seenActs = cachedSchedule
-    ? recordSeenActs(previousSeenActs, favourites, cachedSchedule, schedule)
-    : previousSeenActs;
+  // recordSeenActs drops the entries of non-favourites, which is all of them while the favourites are unreadable.
+  const seenActs =
+    cachedSchedule && areFavouritesLoaded
+      ? recordSeenActs(previousSeenActs, favourites, cachedSchedule, schedule)
+      : previousSeenActs;
   runtime.store.setState({ schedule, seenActs });
   // In this order, a kill between the two writes cannot lose the notice of a change.
   saveValue(runtime, SEEN_ACTS, seenActs);
