@@ -9,6 +9,7 @@ import { useStageColors, useTheme } from '../../shared/theme/use-theme';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { layoutStyles } from '../../shared/ui/layout-styles';
+import { useIsWideWindow } from '../../shared/ui/use-is-wide-window';
 import { ValueRow } from '../../shared/ui/ValueRow';
 import { ActHeading } from './ActHeading';
 import { ClashList } from './ClashList';
@@ -22,6 +23,7 @@ export function ActDetail({ schedule, act }: { schedule: Schedule; act: Schedule
   const headerColors = isDark
     ? { background: tint, text: colors.text, badge: solid }
     : { background: solid, text: colors.textOnSolid, badge: colors.textOnSolid };
+  const isWide = useIsWideWindow();
   const description = getSetDescription(act, strings.language);
 
   return (
@@ -31,7 +33,7 @@ export function ActDetail({ schedule, act }: { schedule: Schedule; act: Schedule
           <BackButton color={headerColors.text} />
         </HeaderBar>
       </View>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView bounces={false} style={isWide && styles.wideScrollView} contentContainerStyle={styles.content}>
         <ActHeading act={act} colors={headerColors} />
         <View style={[layoutStyles.paddedColumn, styles.body]}>
           <Card>
@@ -64,6 +66,8 @@ export function ActDetail({ schedule, act }: { schedule: Schedule; act: Schedule
 }
 
 const styles = StyleSheet.create({
+  // In a tall window, the button follows the text instead of staying at the bottom edge.
+  wideScrollView: { flexGrow: 0 },
   content: { paddingBottom: 16 },
   body: { paddingVertical: 16, gap: 16 },
   description: { lineHeight: 24, paddingHorizontal: 2 },

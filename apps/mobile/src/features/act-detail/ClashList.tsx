@@ -20,7 +20,14 @@ export function ClashList({ schedule, act }: { schedule: Schedule; act: Schedule
     <View style={layoutStyles.column}>
       <View style={styles.heading}>
         <Icon name="warning" size={16} color={colors.warning} />
-        <AppText role="heading" variant="caption" weight="bold" color={colors.warning} style={layoutStyles.fill}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="caption"
+          weight="bold"
+          color={colors.warning}
+          style={layoutStyles.fill}
+        >
           {strings.act.formatClashes(clashingActs.length)}
         </AppText>
       </View>

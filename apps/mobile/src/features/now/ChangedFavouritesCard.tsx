@@ -79,7 +79,14 @@ export function ChangedFavouritesCard({ schedule }: { schedule: Schedule }) {
     <View style={[styles.card, { backgroundColor: colors.warningSurface }]}>
       <View style={styles.heading}>
         <Icon name="changed" size={18} color={colors.warning} />
-        <AppText role="heading" variant="caption" weight="bold" color={colors.warning} style={styles.title}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="caption"
+          weight="bold"
+          color={colors.warning}
+          style={styles.title}
+        >
           {strings.changes.formatTitle(changes.length)}
         </AppText>
         <IconButton

@@ -13,7 +13,14 @@ import { useIsFavourite } from '../../store/hooks';
 /** With less room than this for the title, the row wraps. */
 const MIN_TITLE_WIDTH = 96;
 
-export function NextActRow({ act, today }: { act: ScheduleSet; today: IsoDate }) {
+interface NextActRowProps {
+  act: ScheduleSet;
+  today: IsoDate;
+  /** An act after the next one. Its row keeps the label's width, so that the titles align. */
+  isLater?: boolean;
+}
+
+export function NextActRow({ act, today, isLater }: NextActRowProps) {
   const strings = useStrings();
   const navigation = useAppNavigation();
   const { colors } = useTheme();
@@ -24,11 +31,13 @@ export function NextActRow({ act, today }: { act: ScheduleSet; today: IsoDate })
 
   return (
     <Touchable
-      aria-label={[strings.now.next, title, startText, isFavourite && strings.act.favourite].filter(Boolean).join(', ')}
+      aria-label={[!isLater && strings.now.next, title, startText, isFavourite && strings.act.favourite]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.push('ActDetail', { setId: act.id })}
       style={styles.row}
     >
-      <AppText variant="caption" color={colors.textSecondary}>
+      <AppText variant="caption" color={colors.textSecondary} style={isLater && styles.invisible}>
         {strings.now.next}
       </AppText>
       <AppText weight="semibold" numberOfLines={2} style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
@@ -54,6 +63,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: 8,
   },
+  invisible: { opacity: 0 },
   title: { flexGrow: 1, flexShrink: 1 },
   start: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -1,4 +1,11 @@
-import { getStageStatus, type IsoDate, type Schedule, type Stage } from '@mikor/schedule';
+import {
+  findNextAct,
+  getStageStatus,
+  type IsoDate,
+  type Schedule,
+  type ScheduleSet,
+  type Stage,
+} from '@mikor/schedule';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { StageLabel } from '../../shared/components/StageLabel';
 import { formatIdleActivity } from '../../shared/i18n/format';
@@ -10,16 +17,24 @@ import { AppText } from '../../shared/ui/AppText';
 import { Badge } from '../../shared/ui/Badge';
 import { Divider } from '../../shared/ui/Divider';
 import { touchableStyles } from '../../shared/ui/Touchable';
+import { useIsWideWindow } from '../../shared/ui/use-is-wide-window';
 import { useAppState, useIsFavourite, useNow } from '../../store/hooks';
 import { CurrentAct } from './CurrentAct';
 import { NextActRow } from './NextActRow';
+
+const LATER_ACT_COUNT = 3;
+
+function listActsAfter(schedule: Schedule, act: ScheduleSet, count: number): ScheduleSet[] {
+  const laterAct = count > 0 ? findNextAct(schedule, act.stageId, act.startsAt) : undefined;
+  return laterAct ? [laterAct, ...listActsAfter(schedule, laterAct, count - 1)] : [];
+}
 
 function StageHeading({ stage }: { stage: Stage }) {
   const strings = useStrings();
   const { solid, tint } = useStageColors(stage.id);
   const isNearest = useAppState((state) => state.nearestStageId === stage.id);
   return (
-    <View accessible role="heading" style={styles.heading}>
+    <View accessible role="heading" aria-level={2} style={styles.heading}>
       <StageLabel stage={stage} />
       {isNearest && <Badge icon="nearest" label={strings.now.nearest} color={solid} backgroundColor={tint} />}
     </View>
@@ -39,6 +54,8 @@ export function StageCard({ schedule, stage, today }: StageCardProps) {
   const now = useNow();
   const { activity, nextAct } = getStageStatus(schedule, stage.id, now);
   const isFavourite = useIsFavourite(activity.kind === 'act' ? activity.act.id : undefined);
+  const isWide = useIsWideWindow();
+  const laterActs = isWide && nextAct ? listActsAfter(schedule, nextAct, LATER_ACT_COUNT) : [];
   const featuredAct = activity.kind === 'act' ? activity.act : nextAct;
 
   return (
@@ -63,6 +80,9 @@ export function StageCard({ schedule, stage, today }: StageCardProps) {
       )}
       {nextAct && <Divider />}
       {nextAct && <NextActRow act={nextAct} today={today} />}
+      {laterActs.map((act) => (
+        <NextActRow key={act.id} act={act} today={today} isLater />
+      ))}
     </Pressable>
   );
 }

@@ -4,9 +4,17 @@ import { capitalize, prefixDayUnlessToday } from '../../shared/i18n/format';
 import { useStrings } from '../../shared/i18n/use-strings';
 import { getSkyName, SKY_PALETTES } from '../../shared/sky/sky-palettes';
 import { AppText } from '../../shared/ui/AppText';
+import { createBrowserStyle } from '../../shared/ui/browser-style';
+import { useIsWideWindow } from '../../shared/ui/use-is-wide-window';
 import { useAppState } from '../../store/hooks';
 import { SkyLayout } from './SkyLayout';
 import { StageCard } from './StageCard';
+
+const CARD_GRID_STYLE = createBrowserStyle({
+  display: 'grid',
+  gridTemplateColumns: 'repeat(auto-fit, minmax(300px, 1fr))',
+  gap: 16,
+});
 
 interface SkyTextProps {
   schedule: Schedule;
@@ -19,7 +27,7 @@ function WelcomeBanner({ schedule: { firstAct }, today, color }: SkyTextProps) {
   const startText = prefixDayUnlessToday(formatBudapestTime(firstAct.startsAt), firstAct, today, strings);
   return (
     <View style={styles.welcome}>
-      <AppText role="heading" variant="display" color={color}>
+      <AppText role="heading" aria-level={2} variant="display" color={color}>
         {strings.now.welcome}
       </AppText>
       <AppText color={color} maxFontSizeMultiplier={1.4} style={styles.welcomeMessage}>
@@ -44,22 +52,27 @@ function DayCaption({ schedule, today, color }: SkyTextProps) {
 export function StagesView({ schedule, isOpening }: { schedule: Schedule; isOpening: boolean }) {
   const sky = useAppState((state) => getSkyName(state.now));
   const today = useAppState((state) => getTodayDate(schedule, state.now));
+  const isWide = useIsWideWindow();
   const SkyText = isOpening ? WelcomeBanner : DayCaption;
   return (
     <SkyLayout
+      canSpread
       schedule={schedule}
       sky={sky}
       minSkyHeight={isOpening ? 240 : 132}
       skyContent={<SkyText schedule={schedule} today={today} color={SKY_PALETTES[sky].textColor} />}
     >
-      {schedule.stages.map((stage) => (
-        <StageCard key={stage.id} schedule={schedule} stage={stage} today={today} />
-      ))}
+      <View style={isWide ? CARD_GRID_STYLE : styles.cards}>
+        {schedule.stages.map((stage) => (
+          <StageCard key={stage.id} schedule={schedule} stage={stage} today={today} />
+        ))}
+      </View>
     </SkyLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: 10 },
   welcome: { paddingTop: 14, paddingBottom: 44, gap: 4 },
   // The sun and the moon occupy the right of the sky.
   welcomeMessage: { width: '58%' },

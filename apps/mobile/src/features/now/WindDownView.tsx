@@ -18,7 +18,7 @@ function WindDownMessage() {
   const color = SKY_PALETTES.night.textColor;
   return (
     <View style={styles.message}>
-      <AppText role="heading" variant="display" color={color} style={layoutStyles.centredText}>
+      <AppText role="heading" aria-level={2} variant="display" color={color} style={layoutStyles.centredText}>
         {strings.now.windDown}
       </AppText>
       <AppText variant="bodyLarge" color={color} style={layoutStyles.centredText}>

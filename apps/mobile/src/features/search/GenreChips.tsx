@@ -3,9 +3,11 @@ import { useStrings } from '../../shared/i18n/use-strings';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN } from '../../shared/theme/tokens';
 import { useTheme } from '../../shared/theme/use-theme';
 import { AppText } from '../../shared/ui/AppText';
+import { HAS_MOUSE } from '../../shared/ui/has-mouse';
 import { Icon } from '../../shared/ui/Icon';
 import { layoutStyles } from '../../shared/ui/layout-styles';
 import { Touchable } from '../../shared/ui/Touchable';
+import { useIsWideWindow } from '../../shared/ui/use-is-wide-window';
 
 interface GenreChipsProps {
   genres: string[];
@@ -16,15 +18,17 @@ interface GenreChipsProps {
 export function GenreChips({ genres, selectedGenres, onChange }: GenreChipsProps) {
   const strings = useStrings();
   const { colors } = useTheme();
+  const isWide = useIsWideWindow();
   if (genres.length === 0) return null;
 
   return (
     <View role="group" aria-label={strings.search.genres} style={layoutStyles.column}>
       <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
+        horizontal={!isWide}
+        style={isWide && styles.wrappingScrollView}
+        showsHorizontalScrollIndicator={HAS_MOUSE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, isWide && styles.wrappingChips]}
       >
         {genres.map((genre) => {
           const isSelected = selectedGenres.includes(genre);
@@ -57,6 +61,9 @@ export function GenreChips({ genres, selectedGenres, onChange }: GenreChipsProps
 
 const styles = StyleSheet.create({
   chips: { paddingHorizontal: SCREEN_MARGIN, gap: 6 },
+  // Half a row shows that more genres follow.
+  wrappingScrollView: { maxHeight: 3.5 * MIN_TOUCH_SIZE },
+  wrappingChips: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 0 },
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',

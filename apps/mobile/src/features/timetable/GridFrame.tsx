@@ -5,8 +5,11 @@ import Animated from 'react-native-reanimated';
 import { useAppNavigation } from '../../shared/routes';
 import { MIN_TOUCH_SIZE } from '../../shared/theme/tokens';
 import { Divider } from '../../shared/ui/Divider';
+import { HAS_MOUSE } from '../../shared/ui/has-mouse';
 import { computeColumnMetrics, GRID_PADDING, isColumnMounted } from './column-metrics';
 import { ColumnBlocks } from './ColumnBlocks';
+import { ColumnPager } from './ColumnPager';
+import { ColumnSnapPoints, SNAP_CONTAINER_STYLE } from './ColumnSnapPoints';
 import { Gridlines } from './Gridlines';
 import { NowLine } from './NowLine';
 import { splitColumns } from './split-columns';
@@ -67,6 +70,14 @@ export function GridFrame({ ref, layout, viewport, initialStageId, onDragStart, 
   return (
     <>
       <StageHeader columns={columns} metrics={metrics} scrollX={horizontal.scrollX} onPressStage={handlePressStage} />
+      {HAS_MOUSE && (
+        <ColumnPager
+          columnCount={columns.length}
+          visibleCount={metrics.visibleCount}
+          leadingIndex={horizontal.leadingIndex}
+          onSelectColumn={handlePressStage}
+        />
+      )}
       <Divider />
       <Animated.ScrollView
         ref={hoursRef}
@@ -88,8 +99,10 @@ export function GridFrame({ ref, layout, viewport, initialStageId, onDragStart, 
           decelerationRate="fast"
           showsHorizontalScrollIndicator={false}
           scrollsToTop={false}
+          style={SNAP_CONTAINER_STYLE}
         >
           <View style={[styles.canvas, { width: metrics.contentWidth, height: layout.height }]}>
+            <ColumnSnapPoints columnCount={columns.length} columnWidth={metrics.columnWidth} />
             <Gridlines layout={layout} width={metrics.contentWidth} />
             <NowLine day={layout.day} width={metrics.contentWidth} />
             {columns.map(

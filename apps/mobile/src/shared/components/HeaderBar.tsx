@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../ui/layout-styles';
+import { HasSiteHeaderContext } from './site-header-context';
+
+const MARGIN_BELOW_SITE_HEADER = 12;
 
 interface HeaderBarProps {
   children: ReactNode;
@@ -12,7 +15,8 @@ interface HeaderBarProps {
 /** The row of controls below the status bar. */
 export function HeaderBar({ children, isFullWidth }: HeaderBarProps) {
   const insets = useSafeAreaInsets();
-  return <View style={[!isFullWidth && layoutStyles.column, styles.bar, { marginTop: insets.top }]}>{children}</View>;
+  const marginTop = useContext(HasSiteHeaderContext) ? MARGIN_BELOW_SITE_HEADER : insets.top;
+  return <View style={[!isFullWidth && layoutStyles.column, styles.bar, { marginTop }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../i18n/use-strings';
 import { useAppNavigation } from '../routes';
@@ -6,6 +6,7 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { HeaderBar } from './HeaderBar';
 import { LanguageToggle } from './LanguageToggle';
+import { HasSiteHeaderContext } from './site-header-context';
 
 interface TabHeaderProps {
   title: string;
@@ -18,19 +19,24 @@ interface TabHeaderProps {
 export function TabHeader({ title, color, isFullWidth, children }: TabHeaderProps) {
   const strings = useStrings();
   const navigation = useAppNavigation();
+  const hasSiteHeader = useContext(HasSiteHeaderContext);
   return (
     <HeaderBar isFullWidth={isFullWidth}>
       <AppText role="heading" variant="title" color={color} numberOfLines={1} style={styles.title}>
         {title}
       </AppText>
-      {children}
-      <LanguageToggle color={color} />
-      <IconButton
-        icon="settings"
-        color={color}
-        label={strings.settings.title}
-        onPress={() => navigation.navigate('Settings')}
-      />
+      {!hasSiteHeader && (
+        <>
+          {children}
+          <LanguageToggle color={color} />
+          <IconButton
+            icon="settings"
+            color={color}
+            label={strings.settings.title}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      )}
     </HeaderBar>
   );
 }

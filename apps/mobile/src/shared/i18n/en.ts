@@ -74,6 +74,8 @@ export const en = {
   },
   timetable: {
     days: 'Festival days',
+    previousStages: 'Previous stages',
+    nextStages: 'Next stages',
     break: 'Break',
     formatNearestStage: (stageName: string) => `Nearest stage · ${stageName}`,
     formatNowLine: (time: string) => `Now, ${time}`,
@@ -156,6 +158,7 @@ export const en = {
     tagline: 'Who plays when, with or without signal',
     title: 'An unofficial, fan-made guide',
     body: 'Mikor is not affiliated with, endorsed by or sponsored by the festival or its organisers. For official information, use the festival’s own channels.',
+    summary: 'Unofficial guide, not affiliated with the festival',
     privacy: 'No account, no ads, no tracking.',
     accept: 'Got it',
   },

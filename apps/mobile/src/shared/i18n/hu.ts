@@ -73,6 +73,8 @@ export const hu: typeof en = {
   },
   timetable: {
     days: 'Fesztiválnapok',
+    previousStages: 'Előző színpadok',
+    nextStages: 'Következő színpadok',
     break: 'Szünet',
     formatNearestStage: (stageName) => `Legközelebbi színpad · ${stageName}`,
     formatNowLine: (time) => `Most, ${time}`,
@@ -155,6 +157,7 @@ export const hu: typeof en = {
     tagline: 'Ki mikor játszik, térerővel vagy anélkül',
     title: 'Nem hivatalos, rajongói kalauz',
     body: 'A Mikor nem áll kapcsolatban a fesztivállal és a szervezőivel; ők nem hagyták jóvá, és nem is támogatják. Hivatalos információt a fesztivál saját csatornáin találsz.',
+    summary: 'Nem hivatalos, a fesztiváltól független kalauz',
     privacy: 'Nincs fiók, nincs reklám, nincs követés.',
     accept: 'Értem',
   },

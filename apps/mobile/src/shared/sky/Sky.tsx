@@ -34,10 +34,13 @@ function Stars({ count, width, limitY }: { count: number; width: number; limitY:
 interface SkyProps {
   name: SkyName;
   width: number;
+  /** Enlarges the whole scene. */
+  zoom?: number;
 }
 
 /** Fills its parent, anchored at the bottom. The dunes stretch to `width`; the sun and palms keep their size. */
-export const Sky = memo(function Sky({ name, width }: SkyProps) {
+export const Sky = memo(function Sky({ name, width: displayWidth, zoom = 1 }: SkyProps) {
+  const width = displayWidth / zoom;
   const { gradient, dunes, palms, sun, starCount, starLimitY } = SKY_PALETTES[name];
   const gradientId = useId();
   const stretch = `scale(${width / ARTWORK_WIDTH} 1)`;
@@ -46,7 +49,7 @@ export const Sky = memo(function Sky({ name, width }: SkyProps) {
   return (
     <View aria-hidden style={[styles.container, { backgroundColor: gradient[0] }]}>
       <View>
-        <Svg width={width} height={ARTWORK_HEIGHT}>
+        <Svg width={displayWidth} height={ARTWORK_HEIGHT * zoom} viewBox={`0 0 ${width} ${ARTWORK_HEIGHT}`}>
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset={0.3} stopColor={gradient[0]} />

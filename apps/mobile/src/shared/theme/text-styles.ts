@@ -1,8 +1,13 @@
+import { Platform } from 'react-native';
+
+/** Without it, a browser uses a serif font while Pretendard loads and for glyphs that the subsets lack. */
+const FALLBACK = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+
 /** The PostScript names, which are also the names of the font files. */
 export const FONT_FAMILIES = {
-  regular: 'PretendardStd-Regular',
-  semibold: 'PretendardStd-SemiBold',
-  bold: 'PretendardStd-Bold',
+  regular: `PretendardStd-Regular${FALLBACK}`,
+  semibold: `PretendardStd-SemiBold${FALLBACK}`,
+  bold: `PretendardStd-Bold${FALLBACK}`,
 };
 
 export type FontWeight = keyof typeof FONT_FAMILIES;

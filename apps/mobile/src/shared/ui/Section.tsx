@@ -7,7 +7,7 @@ import { Card } from './Card';
 export function SectionTitle({ title, style }: { title: string; style?: StyleProp<TextStyle> }) {
   const { colors } = useTheme();
   return (
-    <AppText role="heading" variant="caption" weight="bold" color={colors.textSecondary} style={style}>
+    <AppText role="heading" aria-level={2} variant="caption" weight="bold" color={colors.textSecondary} style={style}>
       {title}
     </AppText>
   );

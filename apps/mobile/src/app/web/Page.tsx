@@ -1,0 +1,27 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+
+/** After a navigation, the focus returns to the control that last had it, or else moves to the page's heading. */
+function moveFocusInto(page: HTMLElement, previousTarget: HTMLElement | undefined): void {
+  if (page.contains(document.activeElement)) return;
+  const target = previousTarget?.isConnected ? previousTarget : page.querySelector('h1');
+  if (target?.matches('h1')) target.tabIndex = -1;
+  target?.focus({ preventScroll: true });
+}
+
+/** Keeps an inactive screen laid out, so that its scroll offsets survive, but invisible and out of the tab order. */
+export function Page({ isActive, children }: { isActive: boolean; children: ReactNode }) {
+  const pageRef = useRef<HTMLDivElement>(null);
+  const focusTargetRef = useRef<HTMLElement>(undefined);
+
+  useEffect(() => {
+    // A page load leaves the focus at the start of the document.
+    const hasNavigated = document.querySelectorAll('.page[inert]').length > 0 || focusTargetRef.current;
+    if (isActive && hasNavigated && pageRef.current) moveFocusInto(pageRef.current, focusTargetRef.current);
+  }, [isActive]);
+
+  return (
+    <div ref={pageRef} className="page" inert={!isActive} onFocus={(event) => (focusTargetRef.current = event.target)}>
+      {children}
+    </div>
+  );
+}

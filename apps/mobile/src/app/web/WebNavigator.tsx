@@ -1,0 +1,66 @@
+import { getSetTitle } from '@mikor/schedule';
+import { NavigationContainer } from '@react-navigation/native';
+import { ActDetailScreen } from '../../features/act-detail/ActDetailScreen';
+import { SearchScreen } from '../../features/search/SearchScreen';
+import { SettingsScreen } from '../../features/settings/SettingsScreen';
+import { useStrings } from '../../shared/i18n/use-strings';
+import type { StackRoutes, TabRoutes } from '../../shared/routes';
+import { useAppState } from '../../store/hooks';
+import { LINKING_CONFIG } from '../navigation-options';
+import { LazyTimetableScreen } from './LazyTimetableScreen';
+import { NowPage } from './NowPage';
+import { createPageStack, createPageTabs } from './page-navigators';
+import { SiteFrame } from './SiteFrame';
+
+const Stack = createPageStack<StackRoutes>();
+const Tab = createPageTabs<TabRoutes>();
+
+const LINKING = { prefixes: [], config: LINKING_CONFIG };
+const DOCUMENT_TITLE = {
+  formatter: (options?: { title?: string }) => [options?.title, 'Mikor'].filter(Boolean).join(' · '),
+};
+
+function WebTabs() {
+  const { tabs } = useStrings();
+  return (
+    <Tab.Navigator backBehavior="fullHistory">
+      <Tab.Screen name="Now" component={NowPage} options={{ title: tabs.now }} />
+      <Tab.Screen name="Timetable" component={LazyTimetableScreen} options={{ title: tabs.timetable }} />
+    </Tab.Navigator>
+  );
+}
+
+function SearchPage() {
+  const strings = useStrings();
+  return (
+    <>
+      <h1 className="visually-hidden">{strings.search.title}</h1>
+      <SearchScreen />
+    </>
+  );
+}
+
+export function WebNavigator() {
+  const strings = useStrings();
+  const schedule = useAppState((state) => state.schedule);
+
+  function findActTitle(setId: string): string | undefined {
+    const set = schedule?.setsById.get(setId);
+    return set && getSetTitle(set, strings.language);
+  }
+
+  return (
+    <NavigationContainer linking={LINKING} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator layout={({ state, children }) => <SiteFrame state={state}>{children}</SiteFrame>}>
+        <Stack.Screen name="Tabs" component={WebTabs} />
+        <Stack.Screen
+          name="ActDetail"
+          component={ActDetailScreen}
+          options={({ route }) => ({ title: findActTitle(route.params.setId) })}
+        />
+        <Stack.Screen name="Search" component={SearchPage} options={{ title: strings.search.title }} />
+        <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: strings.settings.title }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import {
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  useLinkProps,
+  type NavigationState,
+} from '@react-navigation/native';
+import type { StackRoutes } from '../../shared/routes';
+
+export type SiteLink = ReturnType<typeof useLinkProps> & { 'aria-current': 'page' | undefined };
+
+function markCurrent(linkProps: ReturnType<typeof useLinkProps>, isCurrent: boolean): SiteLink {
+  return { ...linkProps, 'aria-current': isCurrent ? 'page' : undefined };
+}
+
+/** The props of an anchor to a tab. `state` is the stack's. */
+export function useTabLink(state: NavigationState, tabName: 'Now' | 'Timetable'): SiteLink {
+  const tabsRoute = state.routes.filter((route) => route.name === 'Tabs').at(-1);
+  const isSelected = tabsRoute !== undefined && (getFocusedRouteNameFromRoute(tabsRoute) ?? 'Now') === tabName;
+  const isCovered = state.routes[state.index] !== tabsRoute;
+  // A tab beneath the current page is uncovered as it was left. Any other link adds a history entry.
+  const action = isSelected && isCovered ? StackActions.popTo('Tabs') : undefined;
+  const linkProps = useLinkProps<StackRoutes>({ screen: 'Tabs', params: { screen: tabName }, action });
+  return markCurrent(linkProps, isSelected && !isCovered);
+}
+
+export function usePageLink(state: NavigationState, screen: 'Search' | 'Settings'): SiteLink {
+  return markCurrent(useLinkProps<StackRoutes>({ screen }), state.routes[state.index]?.name === screen);
+}
