@@ -22,6 +22,8 @@ module.exports = {
   fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] },
   testTimeout: 180_000,
   clearMocks: true,
+  // Without it, one process that runs every file grows past 1 GB.
+  workerIdleMemoryLimit: '700MB',
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
 };
