@@ -8,11 +8,12 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-function getQuotedName(databaseUrl: string): string {
-  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
+export async function createDatabase(databaseUrl: string): Promise<void> {
+  const statement = `CREATE DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))}`;
   await withClient(replaceDatabaseName(databaseUrl, 'postgres'), (client) =>
     client.query(statement).catch((error: unknown) => {
       throw new UserError(`${statement} failed: ${getErrorMessage(error)}\nThe role in DATABASE_URL needs CREATEDB.`);
@@ -20,12 +21,17 @@ async function runMaintenanceStatement(databaseUrl: string, statement: string): 
   );
 }
 
-export function createDatabase(databaseUrl: string): Promise<void> {
-  return runMaintenanceStatement(databaseUrl, `CREATE DATABASE ${getQuotedName(databaseUrl)}`);
-}
-
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runMaintenanceStatement(databaseUrl, `DROP DATABASE ${getQuotedName(databaseUrl)} WITH (FORCE)`);
+/** DROP DATABASE WITH (FORCE) fails for a role that is not a superuser while autovacuum is running in the database. */
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  await withClient(replaceDatabaseName(databaseUrl, 'postgres'), async (client) => {
+    await client.query(`ALTER DATABASE ${pg.escapeIdentifier(name)} ALLOW_CONNECTIONS false`);
+    await client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+      [name],
+    );
+    await client.query(`DROP DATABASE ${pg.escapeIdentifier(name)}`);
+  });
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {

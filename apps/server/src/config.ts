@@ -24,7 +24,7 @@ function createUrlSchema(protocolPattern: RegExp, message: string) {
 
 const databaseUrlSchema = createUrlSchema(
   /^postgres(ql)?:\/\//,
-  'Expected postgres://USER:PASSWORD@HOST:5432/DATABASE',
+  'Expected postgres://USER:PASSWORD@HOST:5432/DATABASE, with any #, / or ? in the password percent-encoded',
 );
 const storeUrlSchema = v.pipe(
   createUrlSchema(/^https:\/\//, 'Expected an https:// URL'),

@@ -25,6 +25,11 @@ export interface StoredProgramme extends Programme {
   revision: Revision;
 }
 
+export function toProgramme({ festival, stages, sets }: Programme & { festival: Festival }): Programme {
+  const { lastSetEndsAt, scheduleVersion, updatedAt, ...festivalDetails } = festival;
+  return { festival: festivalDetails, stages, sets };
+}
+
 /** ISO 8601 with Budapest's offset. */
 export function formatInstant(instant: Instant): string {
   const fraction = instant % 1000 === 0 ? '' : '.SSS';

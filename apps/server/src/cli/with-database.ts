@@ -19,15 +19,16 @@ function explainFailure(error: unknown): unknown {
 export async function withDatabase(
   databaseUrl: string,
   terminal: Terminal,
-  action: (database: Database) => Promise<void>,
+  action: (database: Database, databaseAddress: string) => Promise<void>,
 ): Promise<void> {
   const migrationNames = await migrateDatabase(databaseUrl);
-  terminal.print(`Database: ${formatDatabaseAddress(databaseUrl)}`);
+  const databaseAddress = formatDatabaseAddress(databaseUrl);
+  terminal.print(`Database: ${databaseAddress}`);
   for (const name of migrationNames) terminal.print(`Applied the migration ${name}.`);
 
   const database = openDatabase(databaseUrl);
   try {
-    await action(database);
+    await action(database, databaseAddress);
   } catch (error) {
     throw explainFailure(error);
   } finally {

@@ -48,6 +48,11 @@ export function isMissingDatabaseError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === INVALID_CATALOG_NAME;
 }
 
+/** pg reports a missing password as a protocol error. */
+function describeConnectionError(error: unknown): string {
+  return getErrorMessage(error).replace(/^SASL.*client password must be.*/, 'the role needs a password');
+}
+
 function suggestConnectionFix(error: unknown): string {
   if (isMissingDatabaseError(error)) return 'Create it with createdb, or set DATABASE_URL to an existing database.';
   const isLoginRefused =
@@ -66,7 +71,7 @@ export async function withClient<Result>(
   const client = new pg.Client(createClientConfig(databaseUrl)).on('error', ignoreErrorEvent);
   try {
     await client.connect().catch((error: unknown) => {
-      const problem = `Cannot connect to PostgreSQL at ${formatDatabaseAddress(databaseUrl)}: ${getErrorMessage(error)}`;
+      const problem = `Cannot connect to PostgreSQL at ${formatDatabaseAddress(databaseUrl)}: ${describeConnectionError(error)}`;
       throw new UserError(`${problem}\n${suggestConnectionFix(error)}`, { cause: error });
     });
     return await action(client);

@@ -48,3 +48,7 @@ export async function replaceProgramme(transaction: Database, programme: Program
   await insertStages(transaction, programme.stages);
   await insertSets(transaction, programme.sets);
 }
+
+export async function discardRemovedSets(transaction: Database, setIds: string[]): Promise<void> {
+  if (setIds.length > 0) await transaction.deleteFrom('removedSets').where('id', 'in', setIds).execute();
+}

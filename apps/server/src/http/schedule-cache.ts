@@ -60,6 +60,8 @@ export class ScheduleCache {
       if (error instanceof ScheduleValidationError) {
         this.setState('invalid', error.message);
       } else if (error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE) {
+        // A restored dump can bring the tables back with the same version.
+        this.loadedVersion = undefined;
         this.setState('empty', 'The database has no tables. Import a schedule.');
       } else {
         this.setState('unreachable', `Cannot read the database: ${getErrorMessage(error)}`);

@@ -5,6 +5,9 @@ import type { ColumnOverrides } from './options';
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
+/** A row with this many recognised names is the header, even if a later table has more columns. */
+const SUFFICIENT_FIELD_COUNT = 4;
+
 const TITLE_NAMES = ['title', 'artist', 'act', 'performer', 'cím', 'előadó', 'fellépő'];
 const DESCRIPTION_NAMES = ['description', 'leírás'];
 
@@ -79,7 +82,7 @@ function findCandidates(names: string[], overrides: ColumnOverrides): Map<Field,
   return candidates;
 }
 
-/** The first row with the most recognised names, or with the most filled cells if none is recognised. */
+/** The first row with enough or the most recognised names, or with the most filled cells if none is recognised. */
 export function findHeader(rows: Cell[][], overrides: ColumnOverrides = {}): Header | undefined {
   const headers = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row, rowIndex) => {
     const names = row.map(formatCell);
@@ -90,8 +93,9 @@ export function findHeader(rows: Cell[][], overrides: ColumnOverrides = {}): Hea
 
 export function compareHeaders(first: Header, second: Header): number {
   const countNames = (header: Header) => header.names.filter(Boolean).length;
+  const countFields = (header: Header) => Math.min(header.candidates.size, SUFFICIENT_FIELD_COUNT);
   const isUnrecognised = first.candidates.size === 0 && second.candidates.size === 0;
-  return isUnrecognised ? countNames(second) - countNames(first) : second.candidates.size - first.candidates.size;
+  return isUnrecognised ? countNames(second) - countNames(first) : countFields(second) - countFields(first);
 }
 
 function findHeaderProblems({ names, candidates }: Header, overrides: ColumnOverrides): string[] {

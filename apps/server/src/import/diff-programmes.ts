@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ScheduleSet, Stage } from '@mikor/schedule';
+import { getBudapestDate, isAct, type ScheduleSet, type Stage } from '@mikor/schedule';
 import type { Programme } from '../programme';
 import { formatDate } from './format-set';
 
@@ -53,16 +53,24 @@ export function hasChanges({ festivalFields, stages, sets }: ProgrammeDiff): boo
   return [festivalFields, ...Object.values(stages), ...Object.values(sets)].some((list) => list.length > 0);
 }
 
-/** The days and stages that lose all their sets, which is what a partial file does by accident. */
+function getStartDate(set: ScheduleSet): string {
+  return getBudapestDate(set.startsAt);
+}
+
+/** The days and stages that lose all their acts, which is what a partial file does by accident. */
 export function listWholeRemovals({ stages, sets }: ProgrammeDiff, after: Programme): string[] {
-  const listEmptied = (field: 'festivalDay' | 'stageId') => {
-    // A set that only moves away does not count as the loss of its day or stage.
-    const keptValues = new Set(after.sets.map((set) => set[field]));
-    return sets.removed.map((set) => set[field]).filter((value) => !keptValues.has(value));
+  // An act that only moves away does not count as the loss of its day or stage.
+  const removedActs = sets.removed.filter(isAct);
+  const listEmptied = (getKey: (set: ScheduleSet) => string) => {
+    const keptKeys = new Set(after.sets.filter(isAct).map(getKey));
+    return removedActs.map(getKey).filter((key) => !keptKeys.has(key));
   };
-  const stageIds = new Set([...stages.removed.map((stage) => stage.id), ...listEmptied('stageId')]);
+  // A file that lacks a calendar date still has that festival day's night, under the next date.
+  const calendarDates = listEmptied(getStartDate).filter((date) => removedActs.some((act) => act.festivalDay === date));
+  const dates = new Set([...listEmptied((set) => set.festivalDay), ...calendarDates]);
+  const stageIds = new Set([...stages.removed.map((stage) => stage.id), ...listEmptied((set) => set.stageId)]);
   return [
-    ...Array.from(new Set(listEmptied('festivalDay')), (date) => `the day ${formatDate(date)}`),
+    ...Array.from(dates, (date) => `the day ${formatDate(date)}`),
     ...Array.from(stageIds, (stageId) => `the stage ${stageId}`),
   ];
 }

@@ -56,7 +56,7 @@ export class IssueList {
   addMissingColumnsIssue(row: TableRow, fields: string[]): void {
     if (this.hasMissingColumnsIssue) return;
     this.hasMissingColumnsIssue = true;
-    const message = `This is a new set, which needs the columns ${fields.join(', ')}. Name each with --column FIELD=HEADER`;
+    const message = `No stored set matches this row, and a new set needs more columns: ${fields.join(', ')}. Name each with --column FIELD=HEADER`;
     this.addCellIssue(row, isBlank(row.cells.id) ? 'title' : 'id', message);
   }
 

@@ -1,5 +1,6 @@
 import { groupBy, HOUR_MS, isAct, type ScheduleSet } from '@mikor/schedule';
 import { cleanLine } from '../spreadsheet-text';
+import { alignShiftedSeries } from './align-shifted-series';
 import { isBreakTitle, toTitleKey } from './match-key';
 import { listTitles } from './parse-row';
 import { getDefaultFestivalDay, type TimedRow } from './resolve-times';
@@ -20,6 +21,12 @@ function getStartDistance({ row, set }: Pair): number {
 
 function isOnSameStage({ row, set }: Pair): boolean {
   return (row.stageId ?? set.stageId) === set.stageId;
+}
+
+/** Tells apart titles that differ only in accents, and sets that share their title in one language only. */
+function countTitleDifferences({ row, set }: Pair): number {
+  const storedTitles = [set.titleHu, set.titleEn].map((title) => cleanLine(title).toLowerCase());
+  return listTitles(row).filter((title) => !storedTitles.includes(title.toLowerCase())).length;
 }
 
 /** Nearest first. The last two criteria make the result independent of the order of the rows. */
@@ -93,12 +100,16 @@ export function matchSets(
       return findSetsByTitle(row).map((set) => {
         const isSameDay =
           day === set.festivalDay || (!row.festivalDay && getStartDistance({ row, set }) <= SMALL_MOVE_MS);
-        return { row, set, rank: getMatchRank(removed.has(set), isSameDay, isTitleRepeated) };
+        const rank = getMatchRank(removed.has(set), isSameDay, isTitleRepeated);
+        return { row, set, rank, differenceCount: countTitleDifferences({ row, set }) };
       });
     })
-    .sort((first, second) => first.rank - second.rank || comparePairs(first, second));
+    .sort(
+      (first, second) =>
+        first.rank - second.rank || first.differenceCount - second.differenceCount || comparePairs(first, second),
+    );
 
-  for (const { row, set } of selectDisjointPairs(rankedPairs, matches)) matches.set(row, set);
+  for (const { row, set } of alignShiftedSeries(selectDisjointPairs(rankedPairs, matches))) matches.set(row, set);
   return matches;
 }
 

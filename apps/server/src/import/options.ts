@@ -8,7 +8,14 @@ type TitleChangePolicy = (typeof TITLE_CHANGE_POLICIES)[number];
 
 export type ColumnOverrides = Partial<Record<Field, string>>;
 
-export interface ImportOptions {
+export interface PublishOptions {
+  allowRemovals?: boolean;
+  dryRun?: boolean;
+  yes?: boolean;
+  backupDirectory: string;
+}
+
+export interface ImportOptions extends PublishOptions {
   encoding: string;
   sheet?: string;
   column?: ColumnOverrides;
@@ -17,8 +24,4 @@ export interface ImportOptions {
   /** Milliseconds after midnight. */
   dayStart: number;
   titleChange?: TitleChangePolicy;
-  allowRemovals?: boolean;
-  dryRun?: boolean;
-  yes?: boolean;
-  backupDirectory: string;
 }

@@ -65,6 +65,10 @@ export function parseTimeCell(cell: Cell, calendar: FestivalCalendar): CellTime 
   const text = typeof value === 'number' ? formatNumberAsClock(value) : formatCell(value);
   const { clock, dateText, offsetText } = splitTimeCell(text);
   if (clock === undefined) throw new CellError(EXPECTED_TIME);
+  // In "Friday 10:00-11:30", the second half is an end and not an offset from UTC.
+  if (/ \d\d?[:.]\d\d ?-\d+:\d\d$/.test(text)) {
+    throw new CellError('Expected one time. For a range, put the date in a column of its own');
+  }
   return {
     clock,
     date: dateText === undefined ? undefined : parseDate(dateText, calendar),

@@ -6,17 +6,18 @@ import {
   type ValidationIssue,
 } from '@mikor/schedule';
 import * as v from 'valibot';
-import { buildPayload, type Programme, type StoredProgramme } from '../programme';
+import { buildPayload, toProgramme, type Programme, type StoredProgramme } from '../programme';
 import { UserError } from '../user-error';
 import { FestivalCalendar } from './festival-calendar';
 import { findPayloadIssues } from './find-payload-issues';
 import { NO_SETS_MESSAGE } from './table';
 
-const documentSchema = v.object({
+const backupSchema = v.object({
   festival: v.looseObject({}),
   stages: v.array(v.unknown()),
-  sets: v.nullish(v.array(v.unknown())),
+  sets: v.array(v.unknown()),
 });
+const documentSchema = v.object({ ...backupSchema.entries, sets: v.nullish(backupSchema.entries.sets) });
 
 /** The database derives these fields, so a file may omit them and its values are ignored. */
 const DERIVED_FIELDS = { scheduleVersion: 1, lastSetEndsAt: '2000-01-01T00:00Z', updatedAt: '2000-01-01T00:00Z' };
@@ -34,6 +35,17 @@ function findFarDates(sets: ScheduleSet[], calendar: FestivalCalendar): Validati
   });
 }
 
+function parseProgramme(document: v.InferOutput<typeof backupSchema>): Programme {
+  const payload = {
+    scheduleVersion: DERIVED_FIELDS.scheduleVersion,
+    festival: { ...document.festival, ...DERIVED_FIELDS },
+    stages: document.stages,
+    sets: document.sets,
+  };
+  throwIfInvalid(findPayloadIssues(payload));
+  return toProgramme(v.parse(payloadSchema, payload));
+}
+
 /** The programme that a JSON file describes. Without `sets`, the stored sets of its stages stay. */
 export function planJsonImport(document: unknown, stored: StoredProgramme | undefined): Programme {
   if (!v.is(documentSchema, document)) {
@@ -45,16 +57,13 @@ export function planJsonImport(document: unknown, stored: StoredProgramme | unde
 
   const stageIds = new Set(document.stages.map((stage) => v.is(v.object({ id: v.string() }), stage) && stage.id));
   const listKeptSets = () => (stored ? buildPayload(stored).sets.filter((set) => stageIds.has(set.stageId)) : []);
-  const payload = {
-    scheduleVersion: DERIVED_FIELDS.scheduleVersion,
-    festival: { ...document.festival, ...DERIVED_FIELDS },
-    stages: document.stages,
-    sets: document.sets ?? listKeptSets(),
-  };
-  throwIfInvalid(findPayloadIssues(payload));
+  const programme = parseProgramme({ ...document, sets: document.sets ?? listKeptSets() });
+  const calendar = new FestivalCalendar(programme.festival.openingDay, stored?.sets ?? []);
+  throwIfInvalid(findFarDates(programme.sets, calendar));
+  return programme;
+}
 
-  const { festival, stages, sets } = v.parse(payloadSchema, payload);
-  throwIfInvalid(findFarDates(sets, new FestivalCalendar(festival.openingDay, stored?.sets ?? [])));
-  const { scheduleVersion, lastSetEndsAt, updatedAt, ...festivalDetails } = festival;
-  return { festival: festivalDetails, stages, sets };
+export function parseBackup(document: unknown): Programme {
+  if (!v.is(backupSchema, document)) throw new UserError('Expected a backup, with "festival", "stages" and "sets".');
+  return parseProgramme(document);
 }

@@ -48,11 +48,13 @@ function listOverlaps(sets: ScheduleSet[]): string[] {
   return lines;
 }
 
-/** Happens when a file brings its own IDs, or a spreadsheet has turned 007 into 7. */
-function listReplacedIds({ added, removed }: ProgrammeDiff['sets']): string[] {
-  const addedByTitle = new Map(added.map((set) => [toTitleKey(set.titleEn), set]));
-  return removed.filter(isAct).flatMap((set) => {
-    const replacement = addedByTitle.get(toTitleKey(set.titleEn));
+/** Happens when a file brings its own IDs, its rows were renumbered, or a spreadsheet has turned 007 into 7. */
+function listReplacedIds({ added, changed, removed }: ProgrammeDiff['sets']): string[] {
+  const getKey = (set: ScheduleSet) => toTitleKey(set.titleEn);
+  const renames = changed.filter(({ before, after }) => getKey(before) !== getKey(after));
+  const newSetsByTitle = new Map([...added, ...renames.map(({ after }) => after)].map((set) => [getKey(set), set]));
+  return [...removed, ...renames.map(({ before }) => before)].filter(isAct).flatMap((set) => {
+    const replacement = newSetsByTitle.get(getKey(set));
     return replacement ? [`${formatTitle(set)}: ${JSON.stringify(set.id)} → ${JSON.stringify(replacement.id)}`] : [];
   });
 }

@@ -3,10 +3,15 @@ import { resolve } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../database/connection';
 import { readScheduleVersion, selectProgramme } from '../database/read-programme';
-import { replaceProgramme, withScheduleLock } from '../database/write-programme';
-import { formatJson } from '../export/format-json';
-import type { Programme, StoredProgramme } from '../programme';
+import { discardRemovedSets, replaceProgramme, withScheduleLock } from '../database/write-programme';
+import { buildPayload, type Programme, type StoredProgramme } from '../programme';
 import { getErrorMessage, UserError } from '../user-error';
+
+export interface Plan {
+  programme: Programme;
+  /** Removed sets that must not get their IDs back. */
+  discardedSetIds?: string[];
+}
 
 export interface Publication {
   scheduleVersion?: number;
@@ -17,7 +22,7 @@ async function saveBackup(programme: StoredProgramme, backupDirectory: string): 
   const backupPath = resolve(backupDirectory, `schedule-${programme.revision.scheduleVersion}.json`);
   try {
     await mkdir(backupDirectory, { recursive: true });
-    await writeFile(backupPath, formatJson(programme), { flush: true });
+    await writeFile(backupPath, JSON.stringify(buildPayload(programme), null, 2), { flush: true });
   } catch (error) {
     throw new UserError(
       `Nothing was published. Cannot save the previous schedule: ${getErrorMessage(error)}\n` +
@@ -27,17 +32,18 @@ async function saveBackup(programme: StoredProgramme, backupDirectory: string): 
   return backupPath;
 }
 
-/** Replaces `previous` with `next`. Undefined, with nothing written, if the database no longer holds `previous`. */
-export function publishProgramme(
+/** Replaces `previous` with the plan. Undefined, with nothing written, if the database no longer holds `previous`. */
+export function publishPlan(
   database: Database,
   previous: StoredProgramme | undefined,
-  next: Programme,
+  { programme, discardedSetIds = [] }: Plan,
   backupDirectory: string,
 ): Promise<Publication | undefined> {
   return withScheduleLock(database, async (transaction) => {
     if (!isDeepStrictEqual(await selectProgramme(transaction), previous)) return undefined;
     const backupPath = previous && (await saveBackup(previous, backupDirectory));
-    await replaceProgramme(transaction, next);
+    await replaceProgramme(transaction, programme);
+    await discardRemovedSets(transaction, discardedSetIds);
     return { scheduleVersion: await readScheduleVersion(transaction), backupPath };
   });
 }

@@ -32,7 +32,8 @@ async function readText(filePath: string, encoding: string): Promise<string> {
   }
 }
 
-function parseJson(text: string): unknown {
+export async function readJson(filePath: string, encoding = 'utf-8'): Promise<unknown> {
+  const text = await readText(filePath, encoding);
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -43,7 +44,7 @@ function parseJson(text: string): unknown {
 export async function readSource(filePath: string, options: ImportOptions): Promise<Source> {
   switch (extname(filePath).toLowerCase()) {
     case '.json':
-      return { format: 'json', document: parseJson(await readText(filePath, options.encoding)) };
+      return { format: 'json', document: await readJson(filePath, options.encoding) };
     case '.xlsx': {
       const rows = await readWorkbook(await readBytes(filePath), options.sheet);
       return { format: 'table', table: buildTable(rows, options) };

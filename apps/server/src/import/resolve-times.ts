@@ -36,16 +36,17 @@ function resolveStart(row: ParsedRow, start: CellTime, dateBasis: DateBasis, day
   return toInstant(Date.parse(date) + start.clock + (isNextDate ? DAY_MS : 0));
 }
 
-function resolveEnd(end: CellTime, startsAt: Instant): Instant {
+function resolveEnd(end: CellTime, startClock: number, startsAt: Instant): Instant {
   if (end.date) return toInstant(Date.parse(end.date) + end.clock, end.offset);
   const start = toWallClock(startsAt);
   const endOnStartDate = start - (start % DAY_MS) + (end.clock % DAY_MS);
-  // 24:00 and later say by themselves that they are on the next day.
-  const isPastMidnight = end.clock >= DAY_MS;
-  if (endOnStartDate > start || (endOnStartDate === start && end.clock !== DAY_MS)) return toInstant(endOnStartDate);
+  // 24:00 and later say by themselves that they are on the next day, unless the start is written that way too.
+  const isNextDayExplicit = end.clock >= DAY_MS && startClock < DAY_MS;
+  const isWholeDay = startClock === 0 && end.clock === DAY_MS;
+  if (endOnStartDate >= start && !isWholeDay) return toInstant(endOnStartDate);
 
   const endsAt = toInstant(endOnStartDate + DAY_MS);
-  if (!isPastMidnight && endsAt - startsAt > MAX_OVERNIGHT_HOURS * HOUR_MS) {
+  if (!isNextDayExplicit && endsAt - startsAt > MAX_OVERNIGHT_HOURS * HOUR_MS) {
     throw new CellError(
       `Expected a time after the start, or at most ${MAX_OVERNIGHT_HOURS} hours later on the next day. ` +
         'For a longer set, write the end with its date',
@@ -57,9 +58,9 @@ function resolveEnd(end: CellTime, startsAt: Instant): Instant {
 export function resolveTimes(row: ParsedRow, dateBasis: DateBasis, dayStart: number, issues: IssueList): TimedRow {
   const { source, start, end } = row;
   const startsAt = start && issues.checkCell(source, 'start', () => resolveStart(row, start, dateBasis, dayStart));
-  if (startsAt === undefined || !end) return { ...row, startsAt };
+  if (!start || startsAt === undefined || !end) return { ...row, startsAt };
 
-  const endsAt = issues.checkCell(source, 'end', () => resolveEnd(end, startsAt));
+  const endsAt = issues.checkCell(source, 'end', () => resolveEnd(end, start.clock, startsAt));
   if (endsAt !== undefined && endsAt <= startsAt) {
     issues.addCellIssue(source, 'end', `Expected an end after the start, ${formatInstant(startsAt)}`);
   }

@@ -4,7 +4,7 @@ import { toMatchKey } from './match-key';
 
 const MAX_LISTED_STAGES = 12;
 
-export const MERGED_CELL_HINT = 'For merged cells, pass --fill-down';
+export const MERGED_CELL_HINT = 'Fill in the cell, or pass --fill-down for merged cells';
 
 function formatStageNames(stages: Stage[]): string {
   const names = stages.slice(0, MAX_LISTED_STAGES).map((stage) => stage.nameEn);

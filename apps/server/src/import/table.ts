@@ -25,20 +25,32 @@ export interface Table {
   notes: string[];
 }
 
-function fillDown(rows: TableRow[]): void {
-  for (const field of FILL_DOWN_FIELDS) {
-    let lastFilledCell: Cell | undefined;
-    for (const { cells } of rows) {
-      if (!isBlank(cells[field])) lastFilledCell = cells[field];
-      else if (lastFilledCell !== undefined) cells[field] = lastFilledCell;
-    }
-  }
-}
-
 /** A day heading or a footer: one filled cell, which neither names nor identifies a set. */
 function isHeading(row: TableRow): boolean {
   const filledCount = Object.values(row.cells).filter((cell) => !isBlank(cell)).length;
   return filledCount === 1 && [...TITLE_FIELDS, 'id' as const].every((field) => isBlank(row.cells[field]));
+}
+
+/** A heading passes its text down only if the row below is empty in that column. */
+function isUnusedHeading(row: TableRow, nextRow: TableRow | undefined): boolean {
+  return (
+    isHeading(row) && !FILL_DOWN_FIELDS.some((field) => !isBlank(row.cells[field]) && isBlank(nextRow?.cells[field]))
+  );
+}
+
+function fillDown(rows: TableRow[]): void {
+  let cellsAbove: TableRow['cells'] = {};
+  for (const [index, row] of rows.entries()) {
+    // Such a heading may name another day or stage in the wrong column, so the values above it end there.
+    if (isUnusedHeading(row, rows[index + 1])) {
+      cellsAbove = {};
+      continue;
+    }
+    for (const field of FILL_DOWN_FIELDS) {
+      if (isBlank(row.cells[field]) && cellsAbove[field] !== undefined) row.cells[field] = cellsAbove[field];
+    }
+    cellsAbove = row.cells;
+  }
 }
 
 function formatHeadingNote({ rowNumber, cells }: TableRow): string {

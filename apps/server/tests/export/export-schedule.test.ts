@@ -63,8 +63,14 @@ test('titles that start like a formula survive an import into another database',
   expect(await readSets(other.database)).toEqual(await readSets(database));
 });
 
-test('an existing file is overwritten only with --force', async () => {
+test('an existing file is not overwritten', async () => {
   const { filePath, runCommand } = await setUpExport(createPayload(), 'sets.csv');
   await expect(runCommand('export', filePath)).rejects.toThrow('Pass --force');
-  expect(await runCommand('export', filePath, '--force')).toContain('Wrote 1 sets');
+});
+
+test('--force overwrites an existing file', async () => {
+  const { database, filePath, runCommand } = await setUpExport(createPayload(), 'sets.csv');
+  await database.query("UPDATE sets SET genre = 'Edited'");
+  await runCommand('export', filePath, '--force');
+  expect(await readFile(filePath, 'utf8')).toContain('Edited');
 });

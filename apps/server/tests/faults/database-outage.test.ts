@@ -19,7 +19,7 @@ function generateEdition(genre) {
 
 function terminateSessions(database) {
   return database.query(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-    WHERE datname = current_database() AND pid <> pg_backend_pid()`);
+    WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`);
 }
 
 /** Runs `scenario` under load, and returns the distinct responses as `304` or `<genres> x <set count>`. */

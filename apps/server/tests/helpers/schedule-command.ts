@@ -24,5 +24,11 @@ export async function setUpCommand(payload?, answer?) {
     return importPath(join(directory, name), ...options);
   }
 
-  return { database, directory, runCommand, importPath, importFile };
+  /** Runs the restore command that `importOutput` ends with. */
+  function runPrintedCommand(importOutput) {
+    const commandArguments = /npm run schedule -- (.*)/.exec(importOutput)[1].split(' ');
+    return runCommand(...commandArguments, '--yes', '--backup-directory', join(directory, 'backups'));
+  }
+
+  return { database, directory, runPrintedCommand, runCommand, importPath, importFile };
 }

@@ -33,6 +33,15 @@ test.each([
   expect(await fetchSchedule()).toEqual(previous);
 });
 
+test('tables that return with the same version are healthy again', async () => {
+  const database = await setUpDatabase(createPayload());
+  const { fetchHealth } = await setUpServer(database.url);
+  await database.query('ALTER TABLE festivals RENAME TO hidden');
+  await expect.poll(fetchHealth).toMatchObject({ database: 'empty' });
+  await database.query('ALTER TABLE hidden RENAME TO festivals');
+  await expect.poll(fetchHealth).toMatchObject({ database: 'ok' });
+});
+
 test('the log says why the tables are invalid', async () => {
   const database = await setUpDatabase(createPayload());
   await database.query('DELETE FROM sets');

@@ -56,9 +56,12 @@ test.each([
   expect((await response.json()).sets).toHaveLength(1);
 });
 
-test('the response is not cacheable and sets no cookie', async () => {
+test.each([
+  ['cache-control', 'no-store'],
+  ['set-cookie', null],
+])('the header %s is %s', async (name, value) => {
   const { headers } = await (await setUpSchedule()).request('/schedule');
-  expect([headers.get('cache-control'), headers.get('set-cookie')]).toEqual(['no-store', null]);
+  expect(headers.get(name)).toBe(value);
 });
 
 test('there is no write route', async () => {

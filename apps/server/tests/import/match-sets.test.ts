@@ -57,6 +57,42 @@ test('one title at one time on two stages matches by stage', async () => {
   expect(await planIds([['Disco', '14T21:30', 'wadi']], { stored })).toEqual(['wadi']);
 });
 
+test('the sessions of an hourly class that are all delayed keep their IDs', async () => {
+  const stored = [createSetAt('first', 'Yoga', '14T10:00'), createSetAt('second', 'Yoga', '14T11:00')];
+  const rows = [
+    ['Yoga', '14T10:45'],
+    ['Yoga', '14T11:45'],
+  ];
+  expect(await planIds(rows, { stored })).toEqual(['first', 'second']);
+});
+
+test('a session that moves past another leaves that one its ID', async () => {
+  const stored = [createSetAt('first', 'Yoga', '14T10:00'), createSetAt('second', 'Yoga', '14T18:00')];
+  const rows = [
+    ['Yoga', '14T17:30'],
+    ['Yoga', '14T22:00'],
+  ];
+  expect(await planIds(rows, { stored })).toEqual(['second', 'first']);
+});
+
+test('acts whose titles differ only in an accent keep their IDs when they swap slots', async () => {
+  const stored = [createSetAt('circle', 'Kör', '14T20:00'), createSetAt('era', 'Kor', '14T21:00')];
+  const rows = [
+    ['Kor', '14T20:00'],
+    ['Kör', '14T21:00'],
+  ];
+  expect(await planIds(rows, { stored })).toEqual(['era', 'circle']);
+});
+
+test('classes that share a title in one language keep their IDs when they swap slots', async () => {
+  const stored = [
+    createSetAt('hatha', 'Hatha', '14T09:00', { titleHu: 'Jóga' }),
+    createSetAt('yin', 'Yin', '14T10:00', { titleHu: 'Jóga' }),
+  ];
+  const lines = ['title_hu,title_en,date,start,end', 'Jóga,Yin,Friday,9:00,10:00', 'Jóga,Hatha,Friday,10:00,11:00'];
+  expect(await planCsv(lines, { stored })).toMatchObject([{ id: 'yin' }, { id: 'hatha' }]);
+});
+
 test('a removed day of a repeated title gets its ID back while another day goes', async () => {
   const rows = [
     ['Yoga', '13T09:00'],

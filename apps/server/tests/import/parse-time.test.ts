@@ -80,6 +80,10 @@ describe('parseTimeCell', () => {
     expect(parseTimeCell(`2026-08-14T21:00:00.000${offset}`, calendar).offset).toBe(hours * HOUR_MS);
   });
 
+  test('does not read the end of a range as an offset', () => {
+    expect(() => parseTimeCell('2026-08-14 10:00-11:30', calendar)).toThrow('Expected one time');
+  });
+
   test.each(['', 'TBA', '9', '21:60', '30:00', '13:00 PM', '2026-08-14', 21.5, 0.875])('rejects %j', (cell) => {
     expect(() => parseTimeCell(cell, calendar)).toThrow('Expected a time');
   });

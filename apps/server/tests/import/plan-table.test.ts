@@ -110,7 +110,7 @@ describe('errors', () => {
       'Row 3, column "id", value "a": Expected a unique',
     ],
     ['only breaks', [HEADER, `${SLOT},Break`], 'Expected at least one act'],
-    ['a new set without times', ['title,stage', 'A,Oasis'], 'needs the columns start, end'],
+    ['a new set without times', ['title,stage', 'A,Oasis'], 'needs more columns: start, end'],
     ['times without a date', ['stage,start,end,title', 'Oasis,21:00,22:00,A'], '--column date=HEADER'],
     [
       'a date that contradicts the start',

@@ -17,6 +17,8 @@ describe('the end', () => {
   test.each([
     ['20:00', '8:01', 'at most 12 hours later'],
     ['17:00', '16:30', 'at most 12 hours later'],
+    ['25:00', '24:30', 'at most 12 hours later'],
+    ['24:00', '24:00', 'Expected an end after the start'],
     ['17:00', '17:00', 'Expected an end after the start'],
     ['17:00', '2026-08-15 17:01', 'Expected at most 24 hours'],
   ])('of %s–%s is an error', async (start, end, message) => {

@@ -48,6 +48,22 @@ test('--fill-down takes the date and the stage from above', async () => {
   expect(set).toMatchObject({ stageId: 'oasis', startsAt: '2026-08-14T22:00:00+02:00' });
 });
 
+test('--fill-down takes the date and the stage from headings', async () => {
+  const lines = [HEADER, ROW, 'Saturday,,,,', ',Wadi,,,', ',,22:00,23:00,Dust'];
+  const [, set] = await planCsv(lines, { fillDown: true });
+  expect(set).toMatchObject({ stageId: 'wadi', startsAt: '2026-08-15T22:00:00+02:00' });
+});
+
+test('--fill-down does not carry a date past a day heading in another column', async () => {
+  const lines = ['stage,date,start,end,title', 'Oasis,Friday,21:00,22:00,A', 'SATURDAY,,,,', 'Oasis,,22:00,23:00,B'];
+  await expect(planCsv(lines, { fillDown: true })).rejects.toThrow('Row 4, column "date", value "": Expected a date');
+});
+
+test('a second table with more columns does not hide the first', async () => {
+  const lines = [HEADER, ROW, '', `${HEADER},genre`, '2026-08-15,Oasis,21:00,22:00,Dust,Dub'];
+  await expect(planCsv(lines)).rejects.toThrow('Row 5, value "Dub": Expected no more cells than the header has');
+});
+
 test.each([[[]], [[HEADER, '']]])('a file with no sets is refused: %j', async (lines) => {
   await expect(planCsv(lines)).rejects.toThrow('The file has no sets');
 });
