@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/fixtures.mts';
-import { DESKTOP_VIEWPORT, getAct, getButton, getHeading } from './support/pages.mts';
+import { DESKTOP_VIEWPORT, getAct, getButton, getHeading, waitUntilCached } from './support/pages.mts';
 
 const TEXT_BY_PATH = {
   '/': 'Dust Radio',
@@ -67,6 +67,7 @@ test('shows a ring around the focused control', async ({ page }) => {
 
 test('moves the focus to an opened act, and back', async ({ page }) => {
   await page.goto('/');
+  await waitUntilCached(page);
 
   await getAct(page, 'Dust Radio').press('Enter');
   await expect(getHeading(page, 'Dust Radio')).toBeFocused();

@@ -5,7 +5,6 @@ import { build, type BuildOptions } from 'vite';
 export async function buildWeb(outputDirectory: string, options: BuildOptions = {}): Promise<void> {
   await build({
     configFile: path.join(import.meta.dirname, 'vite.config.mts'),
-    configLoader: 'runner',
     logLevel: 'error',
     build: { ...options, outDir: outputDirectory },
   });

@@ -14,7 +14,7 @@
   <body>
     <div id="root">
       <div class="launch-screen">
-        <img class="app-icon" src="../artwork/app-icon.svg" alt="Mikor" width="72" height="72" />
+        <img class="app-icon" src="/icon-192.png" alt="Mikor" width="72" height="72" />
         <noscript>
           <p lang="hu">A Mikor használatához kapcsold be a JavaScriptet.</p>
           <p>Turn on JavaScript to use Mikor.</p>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from '../shared/components/ErrorBoundary';
 import { RuntimeContext } from '../store/hooks';
@@ -16,9 +15,7 @@ export function AppProviders({ runtime, onError, children }: AppProvidersProps) 
   const isHydrated = useStore(runtime.store, (state) => state.isHydrated);
   return (
     <RuntimeContext value={runtime}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {isHydrated && <ErrorBoundary onError={onError}>{children}</ErrorBoundary>}
-      </SafeAreaProvider>
+      {isHydrated && <ErrorBoundary onError={onError}>{children}</ErrorBoundary>}
     </RuntimeContext>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { PhoneDependencies } from '../dependencies';
 import { startSnapshotSync, startWatchSync } from '../extensions/extension-sync';
 import { FirstLaunchNotice } from '../features/first-launch/FirstLaunchNotice';
@@ -30,9 +31,11 @@ export function PhoneApp({ dependencies }: { dependencies: PhoneDependencies }) 
   return (
     <GestureHandlerRootView>
       <PhoneRuntimeContext value={runtime}>
-        <AppProviders runtime={runtime} onError={dependencies.hideLaunchScreen}>
-          <PhoneScreens />
-        </AppProviders>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <AppProviders runtime={runtime} onError={dependencies.hideLaunchScreen}>
+            <PhoneScreens />
+          </AppProviders>
+        </SafeAreaProvider>
       </PhoneRuntimeContext>
     </GestureHandlerRootView>
   );

@@ -1,11 +1,16 @@
 import { useEffect } from 'react';
+import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { handleChoiceKey } from '../platform/browser-keyboard';
 import { useAppState } from '../store/hooks';
 import type { Runtime } from '../store/runtime';
 import { AppProviders } from './AppProviders';
-import { loadTimetableScreen } from './web/LazyTimetableScreen';
+import { LAZY_SCREENS } from './web/lazy-screens';
 import { WebNavigator } from './web/WebNavigator';
+
+/** The browser itself keeps the page clear of notches, so there is nothing to measure. */
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 function WebScreens({ onReady }: { onReady: () => void }) {
   const language = useAppState((state) => state.prefs.language);
@@ -25,15 +30,21 @@ function WebScreens({ onReady }: { onReady: () => void }) {
   return <WebNavigator />;
 }
 
-/** Resolves once the first screen has its content. Only then does the Timetable's code start to load. */
+/** Resolves once the first screen has its content. Only then do the other screens start to load. */
 export async function renderWebApp(runtime: Runtime): Promise<void> {
   document.addEventListener('keydown', handleChoiceKey);
+  const root = createRoot(document.getElementById('root') ?? document.body);
   await new Promise<void>((resolve) =>
-    createRoot(document.getElementById('root') ?? document.body).render(
-      <AppProviders runtime={runtime} onError={resolve}>
-        <WebScreens onReady={resolve} />
-      </AppProviders>,
+    // A scheduled render would wait while the browser writes this chunk to its code cache.
+    flushSync(() =>
+      root.render(
+        <SafeAreaInsetsContext value={NO_INSETS}>
+          <AppProviders runtime={runtime} onError={resolve}>
+            <WebScreens onReady={resolve} />
+          </AppProviders>
+        </SafeAreaInsetsContext>,
+      ),
     ),
   );
-  void loadTimetableScreen();
+  for (const { load } of Object.values(LAZY_SCREENS)) load();
 }

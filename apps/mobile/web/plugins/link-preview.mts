@@ -1,9 +1,8 @@
 import type { Plugin } from 'vite';
-import { en } from '../../src/shared/i18n/en';
-import { hu } from '../../src/shared/i18n/hu';
 
 /** A crawler runs no script and has no language, so the description has both. */
-export const DESCRIPTION = [hu, en].map(({ notice }) => `${notice.tagline}. ${notice.title}.`).join(' / ');
+export const DESCRIPTION =
+  'Nem hivatalos fesztiválprogram, térerő nélkül is. / An unofficial festival timetable that works without signal.';
 export const LINK_PREVIEW_IMAGE = { fileName: 'link-preview.png', width: 1200, height: 630 };
 
 /** Adds the tags from which chat apps build a link's card. Most of them need `publicUrl` to resolve the image. */

@@ -1,13 +1,10 @@
 import { getSetTitle } from '@mikor/schedule';
 import { NavigationContainer } from '@react-navigation/native';
-import { ActDetailScreen } from '../../features/act-detail/ActDetailScreen';
-import { SearchScreen } from '../../features/search/SearchScreen';
-import { SettingsScreen } from '../../features/settings/SettingsScreen';
 import { useStrings } from '../../shared/i18n/use-strings';
 import type { StackRoutes, TabRoutes } from '../../shared/routes';
 import { useAppState } from '../../store/hooks';
 import { LINKING_CONFIG } from '../navigation-options';
-import { LazyTimetableScreen } from './LazyTimetableScreen';
+import { LAZY_SCREENS } from './lazy-screens';
 import { NowPage } from './NowPage';
 import { createPageStack, createPageTabs } from './page-navigators';
 import { SiteFrame } from './SiteFrame';
@@ -25,18 +22,8 @@ function WebTabs() {
   return (
     <Tab.Navigator backBehavior="fullHistory">
       <Tab.Screen name="Now" component={NowPage} options={{ title: tabs.now }} />
-      <Tab.Screen name="Timetable" component={LazyTimetableScreen} options={{ title: tabs.timetable }} />
+      <Tab.Screen name="Timetable" component={LAZY_SCREENS.timetable.Screen} options={{ title: tabs.timetable }} />
     </Tab.Navigator>
-  );
-}
-
-function SearchPage() {
-  const strings = useStrings();
-  return (
-    <>
-      <h1 className="visually-hidden">{strings.search.title}</h1>
-      <SearchScreen />
-    </>
   );
 }
 
@@ -55,11 +42,15 @@ export function WebNavigator() {
         <Stack.Screen name="Tabs" component={WebTabs} />
         <Stack.Screen
           name="ActDetail"
-          component={ActDetailScreen}
+          component={LAZY_SCREENS.actDetail.Screen}
           options={({ route }) => ({ title: findActTitle(route.params.setId) })}
         />
-        <Stack.Screen name="Search" component={SearchPage} options={{ title: strings.search.title }} />
-        <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: strings.settings.title }} />
+        <Stack.Screen name="Search" component={LAZY_SCREENS.search.Screen} options={{ title: strings.search.title }} />
+        <Stack.Screen
+          name="Settings"
+          component={LAZY_SCREENS.settings.Screen}
+          options={{ title: strings.settings.title }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

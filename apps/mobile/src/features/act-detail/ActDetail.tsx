@@ -9,7 +9,7 @@ import { useStageColors, useTheme } from '../../shared/theme/use-theme';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { layoutStyles } from '../../shared/ui/layout-styles';
-import { useIsWideWindow } from '../../shared/ui/use-is-wide-window';
+import { useIsWideLayout } from '../../shared/ui/wide-layout';
 import { ValueRow } from '../../shared/ui/ValueRow';
 import { ActHeading } from './ActHeading';
 import { ClashList } from './ClashList';
@@ -23,7 +23,7 @@ export function ActDetail({ schedule, act }: { schedule: Schedule; act: Schedule
   const headerColors = isDark
     ? { background: tint, text: colors.text, badge: solid }
     : { background: solid, text: colors.textOnSolid, badge: colors.textOnSolid };
-  const isWide = useIsWideWindow();
+  const isWide = useIsWideLayout();
   const description = getSetDescription(act, strings.language);
 
   return (

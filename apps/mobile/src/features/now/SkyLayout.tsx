@@ -11,7 +11,7 @@ import { Sky } from '../../shared/sky/Sky';
 import { SKY_PALETTES, type SkyName } from '../../shared/sky/sky-palettes';
 import { SCREEN_MARGIN } from '../../shared/theme/tokens';
 import { layoutStyles } from '../../shared/ui/layout-styles';
-import { useIsWideWindow } from '../../shared/ui/use-is-wide-window';
+import { useIsWideLayout } from '../../shared/ui/wide-layout';
 import { ChangedFavouritesCard } from './ChangedFavouritesCard';
 
 const WIDE_CONTENT_WIDTH = 1200;
@@ -34,7 +34,7 @@ export function SkyLayout({ schedule, sky, minSkyHeight, skyContent, canSpread, 
   const strings = useStrings();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const isWide = useIsWideWindow();
+  const isWide = useIsWideLayout();
   const columnStyle = [layoutStyles.column, isWide && canSpread && { maxWidth: WIDE_CONTENT_WIDTH }];
   const { gradient, textColor } = SKY_PALETTES[sky];
   return (

@@ -17,7 +17,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Badge } from '../../shared/ui/Badge';
 import { Divider } from '../../shared/ui/Divider';
 import { touchableStyles } from '../../shared/ui/Touchable';
-import { useIsWideWindow } from '../../shared/ui/use-is-wide-window';
+import { useIsWideLayout } from '../../shared/ui/wide-layout';
 import { useAppState, useIsFavourite, useNow } from '../../store/hooks';
 import { CurrentAct } from './CurrentAct';
 import { NextActRow } from './NextActRow';
@@ -54,7 +54,7 @@ export function StageCard({ schedule, stage, today }: StageCardProps) {
   const now = useNow();
   const { activity, nextAct } = getStageStatus(schedule, stage.id, now);
   const isFavourite = useIsFavourite(activity.kind === 'act' ? activity.act.id : undefined);
-  const isWide = useIsWideWindow();
+  const isWide = useIsWideLayout();
   const laterActs = isWide && nextAct ? listActsAfter(schedule, nextAct, LATER_ACT_COUNT) : [];
   const featuredAct = activity.kind === 'act' ? activity.act : nextAct;
 

@@ -1,14 +1,18 @@
 import { formatBudapestTime, getDateParts, getTodayDate, type Schedule } from '@mikor/schedule';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { capitalize, prefixDayUnlessToday } from '../../shared/i18n/format';
 import { useStrings } from '../../shared/i18n/use-strings';
 import { getSkyName, SKY_PALETTES } from '../../shared/sky/sky-palettes';
 import { AppText } from '../../shared/ui/AppText';
 import { createBrowserStyle } from '../../shared/ui/browser-style';
-import { useIsWideWindow } from '../../shared/ui/use-is-wide-window';
+import { useIsWideLayout } from '../../shared/ui/wide-layout';
 import { useAppState } from '../../store/hooks';
 import { SkyLayout } from './SkyLayout';
 import { StageCard } from './StageCard';
+
+/** These fill a phone's screen. The other cards follow in a background render. */
+const INITIAL_CARD_COUNT = 4;
 
 const CARD_GRID_STYLE = createBrowserStyle({
   display: 'grid',
@@ -52,7 +56,8 @@ function DayCaption({ schedule, today, color }: SkyTextProps) {
 export function StagesView({ schedule, isOpening }: { schedule: Schedule; isOpening: boolean }) {
   const sky = useAppState((state) => getSkyName(state.now));
   const today = useAppState((state) => getTodayDate(schedule, state.now));
-  const isWide = useIsWideWindow();
+  const isWide = useIsWideLayout();
+  const cardCount = useDeferredValue(schedule.stages.length, INITIAL_CARD_COUNT);
   const SkyText = isOpening ? WelcomeBanner : DayCaption;
   return (
     <SkyLayout
@@ -63,7 +68,7 @@ export function StagesView({ schedule, isOpening }: { schedule: Schedule; isOpen
       skyContent={<SkyText schedule={schedule} today={today} color={SKY_PALETTES[sky].textColor} />}
     >
       <View style={isWide ? CARD_GRID_STYLE : styles.cards}>
-        {schedule.stages.map((stage) => (
+        {schedule.stages.slice(0, cardCount).map((stage) => (
           <StageCard key={stage.id} schedule={schedule} stage={stage} today={today} />
         ))}
       </View>

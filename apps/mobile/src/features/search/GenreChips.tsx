@@ -7,7 +7,7 @@ import { HAS_MOUSE } from '../../shared/ui/has-mouse';
 import { Icon } from '../../shared/ui/Icon';
 import { layoutStyles } from '../../shared/ui/layout-styles';
 import { Touchable } from '../../shared/ui/Touchable';
-import { useIsWideWindow } from '../../shared/ui/use-is-wide-window';
+import { useIsWideLayout } from '../../shared/ui/wide-layout';
 
 interface GenreChipsProps {
   genres: string[];
@@ -18,7 +18,7 @@ interface GenreChipsProps {
 export function GenreChips({ genres, selectedGenres, onChange }: GenreChipsProps) {
   const strings = useStrings();
   const { colors } = useTheme();
-  const isWide = useIsWideWindow();
+  const isWide = useIsWideLayout();
   if (genres.length === 0) return null;
 
   return (

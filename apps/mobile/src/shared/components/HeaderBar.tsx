@@ -1,8 +1,8 @@
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../ui/layout-styles';
-import { HasSiteHeaderContext } from './site-header-context';
+import { useIsWideLayout } from '../ui/wide-layout';
 
 const MARGIN_BELOW_SITE_HEADER = 12;
 
@@ -15,7 +15,7 @@ interface HeaderBarProps {
 /** The row of controls below the status bar. */
 export function HeaderBar({ children, isFullWidth }: HeaderBarProps) {
   const insets = useSafeAreaInsets();
-  const marginTop = useContext(HasSiteHeaderContext) ? MARGIN_BELOW_SITE_HEADER : insets.top;
+  const marginTop = useIsWideLayout() ? MARGIN_BELOW_SITE_HEADER : insets.top;
   return <View style={[!isFullWidth && layoutStyles.column, styles.bar, { marginTop }]}>{children}</View>;
 }
 

@@ -6,7 +6,7 @@ import { USE_NATIVE_DRIVER } from '../ui/motion';
 
 const FADE_DISTANCE = 16;
 
-interface HeroScrollViewProps {
+export interface HeroScrollViewProps {
   /** The colour of the header, which the status bar keeps when the header scrolls away. */
   statusBarColor: string;
   children: ReactNode;

@@ -3,7 +3,7 @@ import { Animated } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { springTo } from '../ui/motion';
 
-interface SpringHeartProps {
+export interface SpringHeartProps {
   isFilled: boolean;
   color: string;
   size?: number;

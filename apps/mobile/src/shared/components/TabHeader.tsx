@@ -1,12 +1,12 @@
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../i18n/use-strings';
 import { useAppNavigation } from '../routes';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+import { useIsWideLayout } from '../ui/wide-layout';
 import { HeaderBar } from './HeaderBar';
 import { LanguageToggle } from './LanguageToggle';
-import { HasSiteHeaderContext } from './site-header-context';
 
 interface TabHeaderProps {
   title: string;
@@ -19,13 +19,13 @@ interface TabHeaderProps {
 export function TabHeader({ title, color, isFullWidth, children }: TabHeaderProps) {
   const strings = useStrings();
   const navigation = useAppNavigation();
-  const hasSiteHeader = useContext(HasSiteHeaderContext);
+  const isWide = useIsWideLayout();
   return (
     <HeaderBar isFullWidth={isFullWidth}>
       <AppText role="heading" variant="title" color={color} numberOfLines={1} style={styles.title}>
         {title}
       </AppText>
-      {!hasSiteHeader && (
+      {!isWide && (
         <>
           {children}
           <LanguageToggle color={color} />

@@ -12,13 +12,15 @@ interface AppTextProps extends TextProps {
 
 export function AppText({ variant = 'body', weight, color, isNumeric, style, ...props }: AppTextProps) {
   const { colors } = useTheme();
-  const { fontSize, lineHeight, maxScale, weight: defaultWeight } = TEXT_VARIANTS[variant];
+  const { maxScale, weight: defaultWeight } = TEXT_VARIANTS[variant];
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
       style={[
         styles.text,
-        { fontSize, lineHeight, fontFamily: FONT_FAMILIES[weight ?? defaultWeight], color: color ?? colors.text },
+        sizeStyles[variant],
+        weightStyles[weight ?? defaultWeight],
+        { color: color ?? colors.text },
         isNumeric && styles.numeric,
         style,
       ]}
@@ -31,3 +33,13 @@ const styles = StyleSheet.create({
   text: { includeFontPadding: false },
   numeric: { fontVariant: ['tabular-nums'] },
 });
+
+// On the web, a registered style is compiled once, and an inline style on every render.
+const sizeStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(TEXT_VARIANTS).map(([name, { fontSize, lineHeight }]) => [name, { fontSize, lineHeight }]),
+  ),
+);
+const weightStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(FONT_FAMILIES).map(([name, fontFamily]) => [name, { fontFamily }])),
+);

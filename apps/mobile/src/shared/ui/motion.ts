@@ -2,7 +2,7 @@ import { AccessibilityInfo, Animated, Platform } from 'react-native';
 
 export const USE_NATIVE_DRIVER = Platform.OS !== 'web';
 
-/** Jumps instead while Reduce Motion is on. Core Animated keeps Reanimated out of the web version's first bundle. */
+/** Jumps instead while Reduce Motion is on. */
 export function springTo(value: Animated.Value, toValue: number, bounciness: number): void {
   void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
     if (isReduced) value.setValue(toValue);
