@@ -17,7 +17,8 @@ const workletsPlugin: Plugin = {
         babelrc: false,
         configFile: false,
         sourceMaps: true,
-        parserOpts: { plugins: ['jsx'] },
+        // The dev server's dependency scan passes TypeScript sources before their types are stripped.
+        parserOpts: { plugins: /\.tsx?$/.test(filename) ? ['jsx', 'typescript'] : ['jsx'] },
         plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true, substituteWebPlatformChecks: true }]],
       });
       return result?.code ? { code: result.code, map: result.map } : null;
