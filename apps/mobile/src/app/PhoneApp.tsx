@@ -13,12 +13,12 @@ import { createRuntime } from '../store/runtime';
 import { AppProviders } from './AppProviders';
 import { PhoneNavigator } from './PhoneNavigator';
 
-function PhoneScreens() {
+function PhoneScreens({ opensLaunchLink }: { opensLaunchLink: boolean }) {
   const isNoticeAccepted = useAppState((state) => state.prefs.noticeAccepted);
   return (
     <>
       <View aria-hidden={!isNoticeAccepted} style={layoutStyles.fill}>
-        <PhoneNavigator />
+        <PhoneNavigator opensLaunchLink={opensLaunchLink} />
       </View>
       {!isNoticeAccepted && <FirstLaunchNotice />}
     </>
@@ -27,13 +27,21 @@ function PhoneScreens() {
 
 export function PhoneApp({ dependencies }: { dependencies: PhoneDependencies }) {
   const [runtime] = useState(() => createRuntime(dependencies));
+  // The launch link may have caused the crash, so a restart opens Now instead.
+  const [hasCrashed, setHasCrashed] = useState(false);
   useEffect(() => startRuntime(runtime, [startWatchSync, startSnapshotSync, startReminderSync]), [runtime]);
+
+  function handleError() {
+    setHasCrashed(true);
+    dependencies.hideLaunchScreen();
+  }
+
   return (
     <GestureHandlerRootView>
       <PhoneRuntimeContext value={runtime}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <AppProviders runtime={runtime} onError={dependencies.hideLaunchScreen}>
-            <PhoneScreens />
+          <AppProviders runtime={runtime} onError={handleError}>
+            <PhoneScreens opensLaunchLink={!hasCrashed} />
           </AppProviders>
         </SafeAreaProvider>
       </PhoneRuntimeContext>

@@ -40,12 +40,12 @@ function PhoneTabs() {
   );
 }
 
-export function PhoneNavigator() {
+export function PhoneNavigator({ opensLaunchLink }: { opensLaunchLink: boolean }) {
   const { deepLinkSource, hideLaunchScreen } = usePhoneRuntime().dependencies;
   const linking = {
     prefixes: DEEP_LINK_PREFIXES,
     config: LINKING_CONFIG,
-    getInitialURL: deepLinkSource.getInitialUrl,
+    getInitialURL: opensLaunchLink ? deepLinkSource.getInitialUrl : () => null,
     subscribe: deepLinkSource.subscribe,
   };
   return (

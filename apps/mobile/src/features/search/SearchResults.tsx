@@ -33,9 +33,11 @@ export function SearchResults({ schedule, query, onClearQuery }: SearchResultsPr
   const strings = useStrings();
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<DayListItem>>(null);
-  const [genres, setGenres] = useState<string[]>([]);
+  const [chosenGenres, setGenres] = useState<string[]>([]);
   const deferredQuery = useDeferredValue(query);
   const index = useMemo(() => buildSearchIndex(schedule), [schedule]);
+  // An update can remove a chosen genre, and with it the chip that would clear the filter.
+  const genres = useMemo(() => chosenGenres.filter((genre) => index.genres.includes(genre)), [chosenGenres, index]);
   const items = useMemo(
     () => buildDayListItems(searchActs(index, deferredQuery, genres)),
     [index, deferredQuery, genres],

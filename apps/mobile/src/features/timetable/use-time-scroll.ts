@@ -1,10 +1,13 @@
-import { getGridOffset, HOUR_MS, isRunning, type DayLayout } from '@mikor/schedule';
-import { useEffect, useRef, useState } from 'react';
+import { getGridOffset, HOUR_MS, isRunning, MINUTE_MS, type DayLayout } from '@mikor/schedule';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAnimatedScrollHandler, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import { useRuntime } from '../../store/hooks';
 import { GRID_PADDING } from './column-metrics';
 import { useInitialOffset } from './use-initial-offset';
+
+/** A larger step of the clock means that the app was in the background. */
+const MAX_TICK_MS = 2 * MINUTE_MS;
 
 /** The vertical scroll state. It starts at the now line, or at the top on another day. */
 export function useTimeScroll({ day, height }: DayLayout, viewportHeight: number) {
@@ -37,6 +40,12 @@ export function useTimeScroll({ day, height }: DayLayout, viewportHeight: number
   function scrollToNow() {
     scrollViewRef.current?.scrollTo({ y: getNowScrollY(), animated: !isMotionReduced });
   }
+
+  // On a return to a day that has begun in the meantime, the now line comes into view.
+  const handleClockChange = useEffectEvent((now: number, previousNow: number) => {
+    if (now - previousNow > MAX_TICK_MS && isRunning(day, now) && !isRunning(day, previousNow)) scrollToNow();
+  });
+  useEffect(() => store.subscribe((state, previousState) => handleClockChange(state.now, previousState.now)), [store]);
 
   useInitialOffset(scrollViewRef, initialOffset);
   return { scrollViewRef, initialOffset, scrollY, handleScroll, scrollToNow };
