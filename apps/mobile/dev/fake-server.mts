@@ -1,5 +1,5 @@
 import { createServer } from 'node:http';
-import { API_PORT } from './addresses';
+import ports from './ports.json' with { type: 'json' };
 import { FakeScheduleSource } from './fakes/fake-schedule-source';
 
 // Puts the fake source at the API's address, so that every dev entry point runs without a database.
@@ -10,4 +10,4 @@ createServer(async (request, response) => {
   const result = await source.fetch(since);
   if (result.status === 'notModified') response.writeHead(304).end();
   else response.writeHead(200, { 'content-type': 'application/json' }).end(JSON.stringify(result.payload));
-}).listen(API_PORT, () => console.log(`Fake schedule API: http://localhost:${API_PORT}/schedule`));
+}).listen(ports.api, () => console.log(`Fake schedule API: http://localhost:${ports.api}/schedule`));

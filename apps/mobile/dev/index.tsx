@@ -4,7 +4,7 @@ import { createHttpScheduleSource } from '../src/api/http-schedule-source';
 import { createPhoneDependencies } from '../src/app/create-phone-dependencies';
 import { PhoneApp } from '../src/app/PhoneApp';
 import type { ReminderScheduler } from '../src/dependencies';
-import { API_PORT } from './addresses';
+import ports from './ports.json';
 import { EXAMPLE_CONFIG } from './example-config';
 import { FakeClock } from './fakes/fake-clock';
 import { DEFAULT_TIME, SAMPLE_TIMES } from './sample-times';
@@ -27,7 +27,7 @@ for (const scenario of NETWORK_SCENARIOS) {
 
 // The development API runs on the machine that serves this bundle.
 const { hostname } = new URL(NativeModules.SourceCode.getConstants().scriptURL);
-const serverSource = createHttpScheduleSource(`http://${hostname}:${API_PORT}`);
+const serverSource = createHttpScheduleSource(`http://${hostname}:${ports.api}`);
 
 // The system fires notifications by its own clock.
 const reminderScheduler: ReminderScheduler = {

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { PREVIEW_PORT, WEB_PORT } from './addresses';
+import ports from './ports.json' with { type: 'json' };
 
 const API_READY_PATTERN = /API: http/;
 
@@ -22,8 +22,8 @@ const apiReady = new Promise((resolve) => {
 });
 if (!(await Promise.race([apiReady, apiExit.then(() => false)]))) process.exit(1);
 
-console.log(`Phone preview: http://localhost:${PREVIEW_PORT}
-Web version: http://localhost:${WEB_PORT}
+console.log(`Phone preview: http://localhost:${ports.preview}
+Web version: http://localhost:${ports.web}
 Metro: http://localhost:8081`);
 
 const { result } = concurrently(

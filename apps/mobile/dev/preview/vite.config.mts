@@ -1,12 +1,12 @@
 import { defineConfig, mergeConfig } from 'vite';
 import { createReactNativeWebConfig } from '../../vite.shared.mts';
-import { API_PORT, PREVIEW_PORT } from '../addresses';
+import ports from '../ports.json' with { type: 'json' };
 
 export default defineConfig(({ command }) =>
   mergeConfig(createReactNativeWebConfig(command === 'serve'), {
     root: import.meta.dirname,
     cacheDir: '../../node_modules/.vite/preview',
     clearScreen: false,
-    server: { port: PREVIEW_PORT, strictPort: true, proxy: { '/schedule': `http://localhost:${API_PORT}` } },
+    server: { port: ports.preview, strictPort: true, proxy: { '/schedule': `http://localhost:${ports.api}` } },
   }),
 );
