@@ -6,13 +6,13 @@ export const MOBILE_DIRECTORY = path.resolve(__dirname, '../..');
 export const REPOSITORY_DIRECTORY = path.resolve(MOBILE_DIRECTORY, '../..');
 export const MAIN_PATH = 'android/app/src/main';
 
-export interface SourceFile {
+interface SourceFile {
   /** Relative to apps/mobile. */
   filePath: string;
   text: string;
 }
 
-export interface XmlElement {
+interface XmlElement {
   tagName: string;
   attributes: Record<string, string>;
   text: string;
