@@ -39,7 +39,7 @@ test('check 12: a denied location prompt turns the switch off, shows the note an
 
   expect(phone.locationProvider.requests).toEqual([{ canPrompt: true }]);
   expect(screen.getByRole('switch', { name: LOCATION_SWITCH })).not.toBeChecked();
-  expect(screen.getByText('Location access is off for Mikor.')).toBeOnTheScreen();
+  expect(screen.getByText('Precise location is off for Mikor.')).toBeOnTheScreen();
   await pressButton('Back');
   await openTimetable();
   expect(queryButton(/^Nearest stage/)).not.toBeOnTheScreen();

@@ -11,7 +11,7 @@ beforeEach(() => {
   requestMultiple.mockResolvedValue({});
   checkPermission.mockResolvedValue(true);
   Geolocation.getCurrentPosition.mockImplementation((onSuccess) =>
-    onSuccess({ coords: { latitude: 46.85, longitude: 19.4, altitude: 90 }, timestamp: 1 }),
+    onSuccess({ coords: { latitude: 46.85, longitude: 19.4, altitude: 90, accuracy: 12 }, timestamp: 1 }),
   );
 });
 
@@ -34,6 +34,13 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
       enableHighAccuracy: true,
       timeout: 20_000,
     });
+  });
+
+  test('a position with an error of kilometres is unavailable', async () => {
+    const coords = { latitude: 46.85, longitude: 19.4, accuracy: 3000 };
+    Geolocation.getCurrentPosition.mockImplementation((onSuccess) => onSuccess({ coords }));
+
+    expect(await locationProvider.readPosition({ canPrompt: true })).toEqual({ status: 'unavailable' });
   });
 
   test('nothing prompts without canPrompt', async () => {
@@ -71,6 +78,12 @@ describe("Android's permission", () => {
 
     expect(requestMultiple).toHaveBeenCalledWith([ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION]);
     expect(getConfiguration().skipPermissionRequests).toBe(true);
+  });
+
+  test('is denied if only approximate location is granted', async () => {
+    checkPermission.mockImplementation(async (permission) => permission === ACCESS_COARSE_LOCATION);
+
+    expect(await locationProvider.readPosition({ canPrompt: true })).toEqual({ status: 'denied' });
   });
 
   test('is denied without reading a position', async () => {

@@ -142,7 +142,7 @@ export const en = {
     title: 'Location',
     toggle: 'Use location for nearest stage',
     hint: 'Used only on this phone. Never stored or sent.',
-    denied: 'Location access is off for Mikor.',
+    denied: 'Precise location is off for Mikor.',
   },
   reminders: {
     title: 'Reminders',
