@@ -1,4 +1,4 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidCategory,
@@ -46,13 +46,18 @@ async function requestPermission(): Promise<boolean> {
   return hasPermission();
 }
 
+/** On Android the library parses the title and the body as HTML. */
+function escapeNotificationText(text: string): string {
+  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+}
+
 /** The notification ID is the set ID, so this replaces the set's earlier reminder. */
 function createNotification({ setId, title, body, firesAt }: ReminderNotification): Promise<string> {
   return notifee.createTriggerNotification(
     {
       id: setId,
-      title,
-      body,
+      title: escapeNotificationText(title),
+      body: escapeNotificationText(body),
       android: {
         channelId: CHANNEL_ID,
         category: AndroidCategory.REMINDER,

@@ -15,15 +15,17 @@ import type { PhoneRuntime } from './runtime';
 import { watchState } from './watch-state';
 
 export async function setReminderLead(runtime: PhoneRuntime, leadMinutes: ReminderLeadMinutes | null): Promise<void> {
+  const { store, dependencies } = runtime;
+  const previousChoiceCount = store.getState().reminderChoiceCount;
   try {
-    const isDenied = leadMinutes !== null && !(await runtime.dependencies.reminderScheduler.requestPermission());
-    runtime.store.setState((state) => ({
-      areRemindersDenied: isDenied,
-      reminderChoiceCount: state.reminderChoiceCount + 1,
-    }));
+    const isDenied = leadMinutes !== null && !(await dependencies.reminderScheduler.requestPermission());
+    // Off needs no permission, so it can be applied while an earlier choice is still waiting for one.
+    const { reminderChoiceCount, prefs } = store.getState();
+    if (reminderChoiceCount > previousChoiceCount && prefs.reminderLeadMinutes === null) return;
+    store.setState({ areRemindersDenied: isDenied, reminderChoiceCount: reminderChoiceCount + 1 });
     updatePrefs(runtime, { reminderLeadMinutes: isDenied ? null : leadMinutes });
   } catch {
-    runtime.store.setState({ hasReminderSyncFailed: true });
+    store.setState({ hasReminderSyncFailed: true });
   }
 }
 

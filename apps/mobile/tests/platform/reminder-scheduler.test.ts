@@ -1,5 +1,5 @@
 import { emitToListener } from '../support/device-libraries';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -87,6 +87,19 @@ describe('replacePending', () => {
       timestamp: REMINDER.firesAt,
       alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
     });
+  });
+
+  test.each([
+    ['android', '&lt;Zenit> &amp;amp; Co'],
+    ['ios', '<Zenit> &amp; Co'],
+  ])('on %s, markup in the text is displayed literally', async (platform, expectedText) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const text = '<Zenit> &amp; Co';
+
+    await reminderScheduler.replacePending([{ ...REMINDER, title: text, body: text }], 'Reminders');
+
+    const [notification] = notifee.createTriggerNotification.mock.lastCall;
+    expect(notification).toMatchObject({ title: expectedText, body: expectedText });
   });
 
   test('cancels only the obsolete reminders, and sets the others again', async () => {

@@ -2,6 +2,7 @@ import { generatePayload } from '@mikor/schedule/dev';
 import { screen } from '@testing-library/react-native';
 import { FAVOURITES } from '../../../src/store/stored-formats';
 import {
+  applyChange,
   closeApp,
   launchApp,
   launchPhone,
@@ -11,6 +12,7 @@ import {
   relaunchApp,
   resumeApp,
 } from '../../support/app';
+import { createDeferred } from '../../support/deferred';
 import { createInterval, formatAugustTime } from '../../support/sample';
 
 const DENIED_NOTE = 'Mikor isn’t allowed to send reminders.';
@@ -62,6 +64,18 @@ describe('the setting', () => {
     await pressControl('radio', 'Off');
 
     expect(phone.reminderScheduler).toMatchObject({ promptCount: 0, pending: [] });
+  });
+
+  test('Off supersedes a choice that is still waiting for the permission', async () => {
+    const phone = await openSettings();
+    const permission = createDeferred();
+    jest.spyOn(phone.reminderScheduler, 'requestPermission').mockReturnValueOnce(permission.promise);
+    await pressControl('radio', '15 min');
+
+    await pressControl('radio', 'Off');
+    await applyChange(() => permission.resolve(true));
+
+    expect(screen.getByRole('radio', { name: 'Off' })).toBeChecked();
   });
 
   test('stays off after a denial, with a link to the system settings', async () => {
