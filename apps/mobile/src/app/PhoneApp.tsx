@@ -17,7 +17,8 @@ function PhoneScreens({ opensLaunchLink }: { opensLaunchLink: boolean }) {
   const isNoticeAccepted = useAppState((state) => state.prefs.noticeAccepted);
   return (
     <>
-      <View aria-hidden={!isNoticeAccepted} style={layoutStyles.fill}>
+      {/* Fabric would flatten this view once it is no longer hidden, and so re-parent the native stack. */}
+      <View collapsable={false} aria-hidden={!isNoticeAccepted} style={layoutStyles.fill}>
         <PhoneNavigator opensLaunchLink={opensLaunchLink} />
       </View>
       {!isNoticeAccepted && <FirstLaunchNotice />}
