@@ -30,7 +30,7 @@ describe('format 1', () => {
     await launchApp(createPhoneFromFixture());
 
     expect(screen.getByText('Offline · frissítve: 19:30')).toBeOnTheScreen();
-    expect(getButton('Utána, Gongfürdő, 22:00, Kedvenc')).toBeOnTheScreen();
+    expect(getButton('Következő, Gongfürdő, 22:00, Kedvenc')).toBeOnTheScreen();
     expect(getButton('Dust Radio hozzáadása a kedvencekhez')).toBeOnTheScreen();
     expect(getButton('Gongfürdő, eddig 21:00, mostantól 22:00, Oázis')).toBeOnTheScreen();
   });

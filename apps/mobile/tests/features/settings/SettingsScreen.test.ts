@@ -24,7 +24,7 @@ describe('language', () => {
     await pressButton(/^Switch to Hungarian/);
 
     expect(screen.getByRole('heading', { name: 'Jógaterasz' })).toBeOnTheScreen();
-    expect(getButton('Utána, Gongfürdő, 22:00')).toBeOnTheScreen();
+    expect(getButton('Következő, Gongfürdő, 22:00')).toBeOnTheScreen();
   });
 });
 
