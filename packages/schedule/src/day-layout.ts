@@ -1,5 +1,5 @@
 import { MINUTE_MS } from './duration';
-import { assignLanes, getBottom, MIN_BLOCK_HEIGHT, type GridBlock } from './grid-lanes';
+import { assignLanes, getBottom, MIN_BLOCK_HEIGHT, type ColumnBlock } from './grid-lanes';
 import {
   getStageSets,
   isAct,
@@ -10,7 +10,7 @@ import {
   type Stage,
 } from './schedule';
 
-export { MIN_BLOCK_HEIGHT, type GridBlock };
+export { MIN_BLOCK_HEIGHT, type ColumnBlock };
 
 export const PIXELS_PER_MINUTE = 2;
 const GRIDLINE_INTERVAL_MS = 15 * MINUTE_MS;
@@ -18,7 +18,7 @@ const GRIDLINE_INTERVAL_MS = 15 * MINUTE_MS;
 export interface GridColumn {
   stage: Stage;
   /** In time order. */
-  blocks: GridBlock[];
+  blocks: ColumnBlock[];
 }
 
 export interface Gridline {
@@ -39,7 +39,13 @@ export function getGridOffset(day: FestivalDay, instant: Instant): number {
   return ((instant - day.startsAt) / MINUTE_MS) * PIXELS_PER_MINUTE;
 }
 
-function createBlock(day: FestivalDay, key: string, startsAt: Instant, endsAt: Instant, act?: ScheduleSet): GridBlock {
+function createBlock(
+  day: FestivalDay,
+  key: string,
+  startsAt: Instant,
+  endsAt: Instant,
+  act?: ScheduleSet,
+): ColumnBlock {
   const top = getGridOffset(day, Math.max(startsAt, day.startsAt));
   const scaledHeight = getGridOffset(day, Math.min(endsAt, day.endsAt)) - top;
   // A break is not tappable, and extending it would cover the act that follows.
@@ -47,8 +53,8 @@ function createBlock(day: FestivalDay, key: string, startsAt: Instant, endsAt: I
   return { key, act, startsAt, endsAt, top, height, coveredHeight: 0, laneIndex: 0, laneCount: 1 };
 }
 
-function createBlocks(day: FestivalDay, stageSets: ScheduleSet[]): GridBlock[] {
-  const blocks: GridBlock[] = [];
+function createBlocks(day: FestivalDay, stageSets: ScheduleSet[]): ColumnBlock[] {
+  const blocks: ColumnBlock[] = [];
   let lastEnding: ScheduleSet | undefined;
   for (const set of stageSets) {
     if (set.startsAt >= day.endsAt) break;

@@ -2,7 +2,7 @@ import type { Instant, ScheduleSet } from './schedule';
 
 export const MIN_BLOCK_HEIGHT = 24;
 
-export interface GridBlock {
+export interface ColumnBlock {
   key: string;
   /** Absent for a break, recorded or not. */
   act?: ScheduleSet;
@@ -31,20 +31,20 @@ interface Cluster {
 
 const EMPTY_EXTENT: Extent = { endsAt: -Infinity, bottom: -Infinity };
 
-export function getBottom(block: GridBlock): number {
+export function getBottom(block: ColumnBlock): number {
   return block.top + block.height;
 }
 
-function addToExtent(extent: Extent, block: GridBlock): Extent {
+function addToExtent(extent: Extent, block: ColumnBlock): Extent {
   return { endsAt: Math.max(extent.endsAt, block.endsAt), bottom: Math.max(extent.bottom, getBottom(block)) };
 }
 
 /** An act needs the minimum height uncovered to stay legible and tappable. */
-function fitsBelow(extent: Extent, block: GridBlock): boolean {
+function fitsBelow(extent: Extent, block: ColumnBlock): boolean {
   return extent.endsAt <= block.startsAt && (!block.act || getBottom(block) >= extent.bottom + MIN_BLOCK_HEIGHT);
 }
 
-function findClusters(blocks: GridBlock[]): Cluster[] {
+function findClusters(blocks: ColumnBlock[]): Cluster[] {
   const clusters: Cluster[] = [];
   let extent = EMPTY_EXTENT;
   blocks.forEach((block, index) => {
@@ -56,7 +56,7 @@ function findClusters(blocks: GridBlock[]): Cluster[] {
   return clusters;
 }
 
-function assignClusterLanes(blocks: GridBlock[], precedingExtent: Extent): void {
+function assignClusterLanes(blocks: ColumnBlock[], precedingExtent: Extent): void {
   const laneExtents: Extent[] = [];
   for (const block of blocks) {
     const freeLaneIndex = laneExtents.findIndex((extent) => fitsBelow(extent, block));
@@ -69,7 +69,7 @@ function assignClusterLanes(blocks: GridBlock[], precedingExtent: Extent): void 
 }
 
 /** Sets `laneIndex`, `laneCount` and `coveredHeight` on the chronological `blocks` of one column. */
-export function assignLanes(blocks: GridBlock[]): void {
+export function assignLanes(blocks: ColumnBlock[]): void {
   const clusters = findClusters(blocks);
   clusters.forEach(({ startIndex, precedingExtent }, index) => {
     assignClusterLanes(blocks.slice(startIndex, clusters[index + 1]?.startIndex), precedingExtent);

@@ -46,5 +46,5 @@ export async function renderWebApp(runtime: Runtime): Promise<void> {
       ),
     ),
   );
-  for (const { load } of Object.values(LAZY_SCREENS)) load();
+  for (const { loadScreen } of Object.values(LAZY_SCREENS)) loadScreen();
 }

@@ -32,7 +32,7 @@ export interface SnapshotLabels {
   noActs: string;
 }
 
-export interface SnapshotStage {
+interface SnapshotStage {
   id: string;
   name: string;
   /** The index into the three stage colours. */

@@ -35,7 +35,7 @@ export interface AppState {
   isLocationDenied: boolean;
   areRemindersDenied: boolean;
   hasReminderSyncFailed: boolean;
-  /** Rises with each choice in Settings, so that repeating the current choice retries a failed sync. */
+  /** Increments with each choice in Settings, so that repeating the current choice retries a failed sync. */
   reminderChoiceCount: number;
 
   /** The failed storage operations by key, kept for a retry. */

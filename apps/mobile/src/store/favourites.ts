@@ -19,7 +19,7 @@ function mergeIntoState({ store, dependencies }: Runtime, incoming: Favourite[])
   return merged;
 }
 
-/** Merges before it writes, so neither a failed read nor another browser tab can cost a favourite. */
+/** Merges before it writes, so neither a failed read nor another browser tab can cause the loss of a favourite. */
 export function syncFavouritesWithStorage(runtime: Runtime): Promise<void> {
   return enqueueSave(runtime, FAVOURITES.key, async () => {
     const stored = (await readValue(runtime, FAVOURITES)) ?? [];

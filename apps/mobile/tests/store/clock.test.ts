@@ -32,11 +32,16 @@ test('the clock stops in the background and is read again on return', async () =
   expect(getButton('Dust Radio, 19:30–20:45, 15 min left')).toBeOnTheScreen();
 });
 
-test('repeated foreground events leave one clock subscription, and closing the app none', async () => {
+test('repeated foreground events leave one clock subscription', async () => {
   const phone = await launchPhone();
 
   await applyChange(() => phone.foregroundMonitor.setValue(true));
   expect(phone.clock.listeners.count).toBe(1);
+});
+
+test('closing the app ends the clock subscription', async () => {
+  const phone = await launchPhone();
+
   await closeApp();
 
   expect(phone.clock.listeners.count).toBe(0);

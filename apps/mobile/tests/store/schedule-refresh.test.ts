@@ -147,7 +147,7 @@ describe('the Offline chip', () => {
     expect(queryOfflineChip()).toHaveTextContent('Offline · updated 20:10');
   });
 
-  test('shows at once without a connection, and goes when it returns', async () => {
+  test('shows at once without a connection, and is hidden when it returns', async () => {
     const phone = await launchPhone();
 
     await applyChange(() => phone.setAirplaneMode(true));

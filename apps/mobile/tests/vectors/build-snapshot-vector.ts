@@ -14,7 +14,7 @@ function createVectorSet(id: string, titleEn: string, start: string, end: string
 }
 
 /** One night with a break record, gaps, an overlap on one stage and a stage without acts. */
-export const VECTOR_SCHEDULE = createSchedule({
+const VECTOR_SCHEDULE = createSchedule({
   festival: { gatesOpenAt: '2026-08-14T16:00:00+02:00', openingDay: '2026-08-14' },
   stages: [
     createStage({ id: 'oasis', nameEn: 'Oasis', sortOrder: 1 }),

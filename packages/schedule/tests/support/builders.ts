@@ -11,7 +11,7 @@ const DATES = {
 };
 
 /** Converts a calendar weekday and Budapest time in the festival's week, such as "Fri 21:00". */
-export function toDateTime(weekdayTime) {
+function toDateTime(weekdayTime) {
   const [weekday, time] = weekdayTime.split(' ');
   return `${DATES[weekday]}T${time}+02:00`;
 }

@@ -18,7 +18,7 @@ function LoadFailure() {
   );
 }
 
-/** Unlike React.lazy, this shows no placeholder for a screen that `load` has already fetched. */
+/** Unlike React.lazy, this shows no placeholder for a screen that `loadScreen` has already fetched. */
 function createLazyScreen(
   importScreen: () => Promise<ComponentType>,
   getTitle: (strings: Catalogue) => string,
@@ -26,7 +26,7 @@ function createLazyScreen(
 ) {
   const useLoadState = create<{ LoadedScreen?: ComponentType; hasFailed?: boolean }>(() => ({}));
 
-  function load(): void {
+  function loadScreen(): void {
     importScreen().then(
       (LoadedScreen) => useLoadState.setState({ LoadedScreen }),
       () => useLoadState.setState({ hasFailed: true }),
@@ -36,7 +36,7 @@ function createLazyScreen(
   function LazyScreen() {
     const strings = useStrings();
     const { LoadedScreen, hasFailed } = useLoadState();
-    useEffect(load, []);
+    useEffect(loadScreen, []);
     if (LoadedScreen) return <LoadedScreen />;
     return (
       <Screen>
@@ -46,7 +46,7 @@ function createLazyScreen(
     );
   }
 
-  return { load, Screen: LazyScreen };
+  return { loadScreen, Screen: LazyScreen };
 }
 
 /** Every screen but Now. Their code includes Reanimated, FlatList and TextInput. */

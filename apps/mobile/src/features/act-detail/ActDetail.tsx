@@ -19,7 +19,7 @@ export function ActDetail({ schedule, act }: { schedule: Schedule; act: Schedule
   const strings = useStrings();
   const { colors, isDark } = useTheme();
   const { solid, tint } = useStageColors(act.stageId);
-  // The dark theme's solid colours would dazzle at this size.
+  // The dark theme's solid colours are too bright for an area of this size.
   const headerColors = isDark
     ? { background: tint, text: colors.text, badge: solid }
     : { background: solid, text: colors.textOnSolid, badge: colors.textOnSolid };

@@ -5,9 +5,9 @@ import { formatDuration } from '../../shared/i18n/format';
 import { useStrings } from '../../shared/i18n/use-strings';
 import { SCREEN_MARGIN } from '../../shared/theme/tokens';
 import { useTheme } from '../../shared/theme/use-theme';
-import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { layoutStyles } from '../../shared/ui/layout-styles';
+import { SectionTitle } from '../../shared/ui/Section';
 import { useFavouriteActs } from '../../store/hooks';
 
 export function ClashList({ schedule, act }: { schedule: Schedule; act: ScheduleSet }) {
@@ -20,16 +20,11 @@ export function ClashList({ schedule, act }: { schedule: Schedule; act: Schedule
     <View style={layoutStyles.column}>
       <View style={styles.heading}>
         <Icon name="warning" size={16} color={colors.warning} />
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="caption"
-          weight="bold"
+        <SectionTitle
+          title={strings.act.formatClashes(clashingActs.length)}
           color={colors.warning}
           style={layoutStyles.fill}
-        >
-          {strings.act.formatClashes(clashingActs.length)}
-        </AppText>
+        />
       </View>
       {clashingActs.map((clashingAct) => (
         <ActRow

@@ -7,13 +7,15 @@ import {
   type SeenAct,
 } from '@mikor/schedule';
 import { StyleSheet, View } from 'react-native';
+import { joinLabelParts } from '../../shared/i18n/format';
 import { useStrings } from '../../shared/i18n/use-strings';
-import { useAppNavigation } from '../../shared/routes';
+import { useOpenAct } from '../../shared/routes';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../shared/theme/tokens';
 import { useTheme } from '../../shared/theme/use-theme';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { IconButton } from '../../shared/ui/IconButton';
+import { SectionTitle } from '../../shared/ui/Section';
 import { Touchable } from '../../shared/ui/Touchable';
 import { dismissFavouriteChanges } from '../../store/favourites';
 import { useAppState, useNow, useRuntime } from '../../store/hooks';
@@ -36,17 +38,15 @@ function RemovedActRow({ act }: { act: SeenAct }) {
 
 function MovedActRow({ schedule, previous, current }: { schedule: Schedule; previous: SeenAct; current: ScheduleSet }) {
   const strings = useStrings();
-  const navigation = useAppNavigation();
+  const openAct = useOpenAct();
   const { colors } = useTheme();
   const today = getTodayDate(schedule, useNow());
   const title = getSetTitle(current, strings.language);
   const { previousText, currentText, unchangedText } = describeMove(schedule, previous, current, today, strings);
   return (
     <Touchable
-      aria-label={[title, strings.changes.formatMoved(previousText, currentText), unchangedText]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => navigation.push('ActDetail', { setId: current.id })}
+      aria-label={joinLabelParts(title, strings.changes.formatMoved(previousText, currentText), unchangedText)}
+      onPress={() => openAct(current.id)}
       style={styles.row}
     >
       <AppText weight="semibold" numberOfLines={2}>
@@ -79,16 +79,7 @@ export function ChangedFavouritesCard({ schedule }: { schedule: Schedule }) {
     <View style={[styles.card, { backgroundColor: colors.warningSurface }]}>
       <View style={styles.heading}>
         <Icon name="changed" size={18} color={colors.warning} />
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="caption"
-          weight="bold"
-          color={colors.warning}
-          style={styles.title}
-        >
-          {strings.changes.formatTitle(changes.length)}
-        </AppText>
+        <SectionTitle title={strings.changes.formatTitle(changes.length)} color={colors.warning} style={styles.title} />
         <IconButton
           icon="close"
           size={20}

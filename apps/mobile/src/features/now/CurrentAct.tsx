@@ -1,9 +1,9 @@
 import { getProgress, getSetTitle, type Instant, type ScheduleSet } from '@mikor/schedule';
 import { StyleSheet, View } from 'react-native';
 import { HeartButton } from '../../shared/components/HeartButton';
-import { formatTimeLeft, formatTimeRange } from '../../shared/i18n/format';
+import { formatTimeLeft, formatTimeRange, joinLabelParts } from '../../shared/i18n/format';
 import { useStrings } from '../../shared/i18n/use-strings';
-import { useAppNavigation } from '../../shared/routes';
+import { useOpenAct } from '../../shared/routes';
 import { RADIUS } from '../../shared/theme/tokens';
 import { useStageColors, useTheme } from '../../shared/theme/use-theme';
 import { AppText } from '../../shared/ui/AppText';
@@ -11,7 +11,7 @@ import { Touchable } from '../../shared/ui/Touchable';
 
 export function CurrentAct({ act, now }: { act: ScheduleSet; now: Instant }) {
   const strings = useStrings();
-  const navigation = useAppNavigation();
+  const openAct = useOpenAct();
   const { colors } = useTheme();
   const { solid } = useStageColors(act.stageId);
   const title = getSetTitle(act, strings.language);
@@ -21,8 +21,8 @@ export function CurrentAct({ act, now }: { act: ScheduleSet; now: Instant }) {
   return (
     <View>
       <Touchable
-        aria-label={[title, timeRange, timeLeft].join(', ')}
-        onPress={() => navigation.push('ActDetail', { setId: act.id })}
+        aria-label={joinLabelParts(title, timeRange, timeLeft)}
+        onPress={() => openAct(act.id)}
         style={styles.link}
       >
         <AppText variant="heading" numberOfLines={3} style={styles.title}>

@@ -1,8 +1,8 @@
 import { formatBudapestTime, getSetTitle, type IsoDate, type ScheduleSet } from '@mikor/schedule';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { prefixDayUnlessToday } from '../../shared/i18n/format';
+import { joinLabelParts, prefixDayUnlessToday } from '../../shared/i18n/format';
 import { useStrings } from '../../shared/i18n/use-strings';
-import { useAppNavigation } from '../../shared/routes';
+import { useOpenAct } from '../../shared/routes';
 import { MIN_TOUCH_SIZE } from '../../shared/theme/tokens';
 import { useTheme } from '../../shared/theme/use-theme';
 import { AppText } from '../../shared/ui/AppText';
@@ -10,7 +10,7 @@ import { Icon } from '../../shared/ui/Icon';
 import { Touchable } from '../../shared/ui/Touchable';
 import { useIsFavourite } from '../../store/hooks';
 
-/** With less room than this for the title, the row wraps. */
+/** With less width than this for the title, the row wraps. */
 const MIN_TITLE_WIDTH = 96;
 
 interface NextActRowProps {
@@ -22,7 +22,7 @@ interface NextActRowProps {
 
 export function NextActRow({ act, today, isLater }: NextActRowProps) {
   const strings = useStrings();
-  const navigation = useAppNavigation();
+  const openAct = useOpenAct();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const isFavourite = useIsFavourite(act.id);
@@ -31,10 +31,8 @@ export function NextActRow({ act, today, isLater }: NextActRowProps) {
 
   return (
     <Touchable
-      aria-label={[!isLater && strings.now.next, title, startText, isFavourite && strings.act.favourite]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => navigation.push('ActDetail', { setId: act.id })}
+      aria-label={joinLabelParts(!isLater && strings.now.next, title, startText, isFavourite && strings.act.favourite)}
+      onPress={() => openAct(act.id)}
       style={styles.row}
     >
       <AppText variant="caption" color={colors.textSecondary} style={isLater && styles.invisible}>

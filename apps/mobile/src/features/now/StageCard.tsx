@@ -10,7 +10,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { StageLabel } from '../../shared/components/StageLabel';
 import { formatIdleActivity } from '../../shared/i18n/format';
 import { useStrings } from '../../shared/i18n/use-strings';
-import { useAppNavigation } from '../../shared/routes';
+import { useOpenAct } from '../../shared/routes';
 import { RADIUS } from '../../shared/theme/tokens';
 import { useStageColors, useTheme } from '../../shared/theme/use-theme';
 import { AppText } from '../../shared/ui/AppText';
@@ -49,7 +49,7 @@ interface StageCardProps {
 
 export function StageCard({ schedule, stage, today }: StageCardProps) {
   const strings = useStrings();
-  const navigation = useAppNavigation();
+  const openAct = useOpenAct();
   const { colors } = useTheme();
   const now = useNow();
   const { activity, nextAct } = getStageStatus(schedule, stage.id, now);
@@ -59,11 +59,11 @@ export function StageCard({ schedule, stage, today }: StageCardProps) {
   const featuredAct = activity.kind === 'act' ? activity.act : nextAct;
 
   return (
-    // The whole card is a target for a thumb. Screen readers and keyboards use the buttons inside it.
+    // The whole card is a touch target. Screen readers and keyboards use the buttons inside it.
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={() => featuredAct && navigation.push('ActDetail', { setId: featuredAct.id })}
+      onPress={() => featuredAct && openAct(featuredAct.id)}
       style={({ pressed }) => [
         styles.card,
         { backgroundColor: colors.surface, borderColor: isFavourite ? colors.accent : colors.surface },

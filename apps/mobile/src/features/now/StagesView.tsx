@@ -1,4 +1,4 @@
-import { formatBudapestTime, getDateParts, getTodayDate, type Schedule } from '@mikor/schedule';
+import { formatBudapestTime, getDateParts, getTodayDate, type IsoDate, type Schedule } from '@mikor/schedule';
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { capitalize, prefixDayUnlessToday } from '../../shared/i18n/format';
@@ -22,7 +22,7 @@ const CARD_GRID_STYLE = createBrowserStyle({
 
 interface SkyTextProps {
   schedule: Schedule;
-  today: string;
+  today: IsoDate;
   color: string;
 }
 

@@ -33,7 +33,7 @@ export function SearchResults({ schedule, query, onClearQuery }: SearchResultsPr
   const strings = useStrings();
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<DayListItem>>(null);
-  const [chosenGenres, setGenres] = useState<string[]>([]);
+  const [chosenGenres, setChosenGenres] = useState<string[]>([]);
   const deferredQuery = useDeferredValue(query);
   const index = useMemo(() => buildSearchIndex(schedule), [schedule]);
   // An update can remove a chosen genre, and with it the chip that would clear the filter.
@@ -48,13 +48,13 @@ export function SearchResults({ schedule, query, onClearQuery }: SearchResultsPr
   }, [deferredQuery, genres]);
 
   function handleShowAll() {
-    setGenres([]);
+    setChosenGenres([]);
     onClearQuery();
   }
 
   return (
     <>
-      <GenreChips genres={index.genres} selectedGenres={genres} onChange={setGenres} />
+      <GenreChips genres={index.genres} selectedGenres={genres} onChange={setChosenGenres} />
       {items.length === 0 ? (
         <EmptyState sky="dusk" icon="noResults" title={strings.search.noResults} message={strings.search.noResultsHint}>
           <Button variant="secondary" label={strings.search.showAll} onPress={handleShowAll} />

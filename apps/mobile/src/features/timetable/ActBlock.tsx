@@ -1,7 +1,7 @@
 import { getSetTitle, type ScheduleSet } from '@mikor/schedule';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { formatTimeRange } from '../../shared/i18n/format';
+import { formatTimeRange, joinLabelParts } from '../../shared/i18n/format';
 import { useStrings } from '../../shared/i18n/use-strings';
 import { RADIUS } from '../../shared/theme/tokens';
 import { useStageColors, useTheme } from '../../shared/theme/use-theme';
@@ -39,9 +39,7 @@ export function ActBlock({ act, stageName, frame, fontScale, scrollY, onPress }:
       <View style={[layerStyles.fills, styles.block, frame, { backgroundColor: labelColors.fill }]} />
       <Pressable
         role="button"
-        aria-label={[title, stageName, formatTimeRange(act), isFavourite && strings.act.favourite]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={joinLabelParts(title, stageName, formatTimeRange(act), isFavourite && strings.act.favourite)}
         onPress={() => onPress(act.id)}
         style={({ pressed }) => [
           layerStyles.labels,

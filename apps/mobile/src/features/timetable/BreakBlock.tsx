@@ -1,8 +1,8 @@
-import type { GridBlock } from '@mikor/schedule';
+import type { ColumnBlock } from '@mikor/schedule';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { formatTimeRange } from '../../shared/i18n/format';
+import { formatTimeRange, joinLabelParts } from '../../shared/i18n/format';
 import { useStrings } from '../../shared/i18n/use-strings';
 import { RADIUS } from '../../shared/theme/tokens';
 import { useTheme } from '../../shared/theme/use-theme';
@@ -20,7 +20,7 @@ function createHatchPath({ width, height }: BlockFrame): string {
 }
 
 interface BreakBlockProps {
-  block: GridBlock;
+  block: ColumnBlock;
   stageName: string;
   frame: BlockFrame;
   fontScale: number;
@@ -54,7 +54,7 @@ export function BreakBlock({ block, stageName, frame, fontScale, scrollY }: Brea
         <View
           accessible
           role="group"
-          aria-label={[strings.timetable.break, stageName, formatTimeRange(block)].join(', ')}
+          aria-label={joinLabelParts(strings.timetable.break, stageName, formatTimeRange(block))}
           style={[layerStyles.labels, frame, arrangement === 'inline' && styles.centred]}
         >
           {arrangement === 'stacked' ? (

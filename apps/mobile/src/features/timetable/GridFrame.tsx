@@ -1,8 +1,8 @@
 import type { DayLayout } from '@mikor/schedule';
-import { useCallback, useImperativeHandle, useMemo, type Ref } from 'react';
+import { useImperativeHandle, useMemo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useAppNavigation } from '../../shared/routes';
+import { useOpenAct } from '../../shared/routes';
 import { MIN_TOUCH_SIZE } from '../../shared/theme/tokens';
 import { Divider } from '../../shared/ui/Divider';
 import { HAS_MOUSE } from '../../shared/ui/has-mouse';
@@ -12,7 +12,7 @@ import { ColumnPager } from './ColumnPager';
 import { ColumnSnapPoints, SNAP_CONTAINER_STYLE } from './ColumnSnapPoints';
 import { Gridlines } from './Gridlines';
 import { NowLine } from './NowLine';
-import { splitColumns } from './split-columns';
+import { findColumnIndex, splitColumns } from './split-columns';
 import { StageHeader } from './StageHeader';
 import { TimeAxis } from './TimeAxis';
 import { useColumnScroll } from './use-column-scroll';
@@ -35,25 +35,19 @@ interface GridFrameProps {
 
 /** The stage header, the time axis and the two scroll views around the layers of one day. */
 export function GridFrame({ ref, layout, viewport, initialStageId, onDragStart, onChooseStage }: GridFrameProps) {
-  const navigation = useAppNavigation();
+  const openAct = useOpenAct();
   const columns = useMemo(() => splitColumns(layout.columns), [layout]);
   const metrics = useMemo(() => computeColumnMetrics(viewport.width, columns.length), [viewport.width, columns.length]);
-  const findColumnIndex = (stageId: string | undefined) => columns.findIndex((column) => column.stage.id === stageId);
-  const openAct = useCallback((setId: string) => navigation.push('ActDetail', { setId }), [navigation]);
 
   function chooseColumn(columnIndex: number) {
     const column = columns[columnIndex];
     if (column) onChooseStage(column.stage.id);
   }
 
-  const { scrollViewRef: columnsRef, ...horizontal } = useColumnScroll(
-    metrics,
-    findColumnIndex(initialStageId),
-    chooseColumn,
-  );
+  const { scrollViewRef: columnsRef, ...horizontal } = useColumnScroll(columns, metrics, initialStageId, chooseColumn);
   const { scrollViewRef: hoursRef, ...vertical } = useTimeScroll(layout, viewport.height - MIN_TOUCH_SIZE);
   useImperativeHandle(ref, () => ({
-    scrollToStage: (stageId) => horizontal.scrollToColumn(findColumnIndex(stageId)),
+    scrollToStage: (stageId) => horizontal.scrollToColumn(findColumnIndex(columns, stageId)),
     scrollToNow: vertical.scrollToNow,
   }));
 

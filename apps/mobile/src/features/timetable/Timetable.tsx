@@ -25,21 +25,21 @@ export function Timetable({ schedule, linkedStageId }: TimetableProps) {
   const lastStageId = useAppState((state) => state.prefs.lastStageId);
   const automaticStageId = nearestStage?.id ?? lastStageId;
   /** Set by a link or by the user's first scroll. From then on, location does not move the grid. */
-  const [pinned, setPinned] = useState(() =>
+  const [pinnedColumn, setPinnedColumn] = useState(() =>
     schedule.stagesById.has(linkedStageId ?? '') ? { stageId: linkedStageId } : undefined,
   );
 
   useEffect(() => {
-    if (nearestStage && !pinned) gridRef.current?.scrollToStage(nearestStage.id);
-  }, [nearestStage, pinned]);
+    if (nearestStage && !pinnedColumn) gridRef.current?.scrollToStage(nearestStage.id);
+  }, [nearestStage, pinnedColumn]);
 
   function handleChooseStage(stageId: string) {
-    setPinned({ stageId });
+    setPinnedColumn({ stageId });
     updatePrefs(runtime, { lastStageId: stageId });
   }
 
   function showStage(stageId: string) {
-    setPinned({ stageId });
+    setPinnedColumn({ stageId });
     gridRef.current?.scrollToStage(stageId);
   }
 
@@ -63,8 +63,8 @@ export function Timetable({ schedule, linkedStageId }: TimetableProps) {
             ref={gridRef}
             layout={layout}
             viewport={viewport}
-            initialStageId={pinned ? pinned.stageId : automaticStageId}
-            onDragStart={() => setPinned(pinned ?? { stageId: automaticStageId })}
+            initialStageId={pinnedColumn ? pinnedColumn.stageId : automaticStageId}
+            onDragStart={() => setPinnedColumn(pinnedColumn ?? { stageId: automaticStageId })}
             onChooseStage={handleChooseStage}
           />
         )}

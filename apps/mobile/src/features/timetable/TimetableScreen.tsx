@@ -30,7 +30,7 @@ export function TimetableScreen() {
       </TabHeader>
       <OfflineChip />
       {schedule ? (
-        // A deep link starts afresh: the current day, at now, on the linked stage.
+        // A deep link remounts the grid: the current day, at now, on the linked stage.
         <Timetable key={linkCount} schedule={schedule} linkedStageId={params?.stage} />
       ) : (
         <SchedulePlaceholder skeleton="grid" />

@@ -1,4 +1,4 @@
-import type { GridBlock } from '@mikor/schedule';
+import type { ColumnBlock } from '@mikor/schedule';
 import { StyleSheet } from 'react-native';
 
 /** The gutter between neighbouring blocks. */
@@ -12,7 +12,7 @@ export interface BlockFrame {
   height: number;
 }
 
-export function getBlockFrame(block: GridBlock, columnLeft: number, columnWidth: number): BlockFrame {
+export function getBlockFrame(block: ColumnBlock, columnLeft: number, columnWidth: number): BlockFrame {
   const laneWidth = columnWidth / block.laneCount;
   return {
     left: columnLeft + block.laneIndex * laneWidth,

@@ -5,7 +5,8 @@ export const LABEL_PADDING = 6;
 /** Below this width, such as a lane of overlapping acts, the title is smaller. */
 const NARROW_WIDTH = 100;
 const MIN_WIDTH_FOR_RANGE = 80;
-const MIN_WIDTH_FOR_INLINE_RANGE = 140;
+/** A block on a 360 pt phone is 135 pt wide. */
+const MIN_WIDTH_FOR_INLINE_RANGE = 135;
 const MAX_TITLE_LINE_COUNT = 4;
 
 export interface LabelLayout {

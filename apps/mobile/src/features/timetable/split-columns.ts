@@ -1,6 +1,6 @@
 import type { GridColumn } from '@mikor/schedule';
 
-/** More lanes than this leave no room for a title. */
+/** More lanes than this leave too little width for a title. */
 const MAX_LANE_COUNT = 2;
 
 /** Continues a stage in further columns where more of its sets overlap than one column can show. */
@@ -19,4 +19,9 @@ export function splitColumns(columns: GridColumn[]): GridColumn[] {
       return { stage, blocks: partBlocks };
     });
   });
+}
+
+/** The index of the stage's first column, or -1. */
+export function findColumnIndex(columns: GridColumn[], stageId: string | undefined): number {
+  return columns.findIndex((column) => column.stage.id === stageId);
 }

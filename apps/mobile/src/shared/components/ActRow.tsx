@@ -9,9 +9,9 @@ import {
 } from '@mikor/schedule';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { formatSetWeekday, formatTimeRange } from '../i18n/format';
+import { formatSetWeekday, formatTimeRange, joinLabelParts } from '../i18n/format';
 import { useStrings } from '../i18n/use-strings';
-import { useAppNavigation } from '../routes';
+import { useOpenAct } from '../routes';
 import { SCREEN_MARGIN } from '../theme/tokens';
 import { useStageColors, useTheme } from '../theme/use-theme';
 import { AppText } from '../ui/AppText';
@@ -31,7 +31,7 @@ interface ActRowProps extends Pick<AccessibilityProps, 'accessibilityActions' | 
 /** A list row that opens the act. */
 export function ActRow({ schedule, act, warning, children, ...accessibilityProps }: ActRowProps) {
   const strings = useStrings();
-  const navigation = useAppNavigation();
+  const openAct = useOpenAct();
   const { colors } = useTheme();
   const stageColors = useStageColors(act.stageId);
   const title = getSetTitle(act, strings.language);
@@ -43,8 +43,8 @@ export function ActRow({ schedule, act, warning, children, ...accessibilityProps
       <View style={styles.row}>
         <Touchable
           {...accessibilityProps}
-          aria-label={[title, stageName, night, formatTimeRange(act), warning].filter(Boolean).join(', ')}
-          onPress={() => navigation.push('ActDetail', { setId: act.id })}
+          aria-label={joinLabelParts(title, stageName, night, formatTimeRange(act), warning)}
+          onPress={() => openAct(act.id)}
           style={styles.link}
         >
           <View style={styles.times}>

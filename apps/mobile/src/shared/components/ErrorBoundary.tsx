@@ -24,7 +24,7 @@ interface ErrorBoundaryProps {
   children: ReactNode;
 }
 
-/** A restart mounts the screens afresh. The store lives above the boundary and keeps its data. */
+/** A restart remounts the screens. The store lives above the boundary and keeps its data. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 

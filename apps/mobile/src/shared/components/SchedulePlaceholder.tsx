@@ -8,7 +8,7 @@ import { useAnnouncement } from '../ui/use-announcement';
 import { EmptyState } from './EmptyState';
 import { Skeleton, type SkeletonVariant } from './Skeleton';
 
-/** Stands where a screen's content would be while no schedule is cached. */
+/** Replaces a screen's content while no schedule is cached. */
 export function SchedulePlaceholder({ skeleton }: { skeleton: SkeletonVariant }) {
   const runtime = useRuntime();
   const strings = useStrings();

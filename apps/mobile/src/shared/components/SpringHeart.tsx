@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated } from 'react-native';
 import { Icon } from '../ui/Icon';
-import { springTo } from '../ui/motion';
+import { startSpring } from '../ui/motion';
 
 export interface SpringHeartProps {
   isFilled: boolean;
@@ -17,7 +17,7 @@ export function SpringHeart({ isFilled, color, size }: SpringHeartProps) {
   useEffect(() => {
     if (isFilled && !wasFilled.current) {
       scale.setValue(0.5);
-      springTo(scale, 1, 18);
+      startSpring(scale, 1, 18);
     }
     wasFilled.current = isFilled;
   }, [isFilled, scale]);

@@ -22,6 +22,11 @@ export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** An accessible name from the parts that apply. */
+export function joinLabelParts(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
 /** "21:00–22:30" */
 export function formatTimeRange({ startsAt, endsAt }: Interval): string {
   return `${formatBudapestTime(startsAt)}–${formatBudapestTime(endsAt)}`;
@@ -76,7 +81,7 @@ export function formatLongSetDay(set: SetStart, { dates }: Catalogue): string {
 }
 
 /** "Fri 14 Aug" or "Fri 14 Aug night" */
-export function formatSetDate(set: SetStart, strings: Catalogue): string {
+function formatSetDate(set: SetStart, strings: Catalogue): string {
   return appendNight(strings.dates.formatShortDate(getDateParts(set.festivalDay)), set, strings);
 }
 

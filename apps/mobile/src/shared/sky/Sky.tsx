@@ -17,7 +17,7 @@ const PALM =
   'M7-41c-1-8-6-14-14-15 6 4 10 9 14 15zM7-41c3-9 10-13 18-11-7 1-13 5-18 11zM7-41c9-5 19-2 24 7-8-5-15-7-24-7z' +
   'M7-41c8 1 14 7 14 17-3-7-8-13-14-17z';
 
-function Stars({ count, width, limitY }: { count: number; width: number; limitY: number }) {
+function StarField({ count, width, limitY }: { count: number; width: number; limitY: number }) {
   // Irrational steps scatter the stars evenly, and identically on every render.
   return Array.from({ length: count }, (_, index) => (
     <Circle
@@ -58,7 +58,7 @@ export const Sky = memo(function Sky({ name, width: displayWidth, zoom = 1 }: Sk
             </LinearGradient>
           </Defs>
           <Rect width={width} height={ARTWORK_HEIGHT} fill={`url(#${gradientId})`} />
-          <Stars count={starCount} width={width} limitY={starLimitY} />
+          <StarField count={starCount} width={width} limitY={starLimitY} />
           <G transform={alignRight}>
             {sun && <Circle cx={268} cy={sun.centreY} r={44} fill={sun.color} opacity={0.25} />}
             {sun ? <Circle cx={268} cy={sun.centreY} r={27} fill={sun.color} /> : <Path d={MOON} fill={MOON_COLOR} />}

@@ -4,10 +4,23 @@ import { useTheme } from '../theme/use-theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-export function SectionTitle({ title, style }: { title: string; style?: StyleProp<TextStyle> }) {
+interface SectionTitleProps {
+  title: string;
+  color?: string;
+  style?: StyleProp<TextStyle>;
+}
+
+export function SectionTitle({ title, color, style }: SectionTitleProps) {
   const { colors } = useTheme();
   return (
-    <AppText role="heading" aria-level={2} variant="caption" weight="bold" color={colors.textSecondary} style={style}>
+    <AppText
+      role="heading"
+      aria-level={2}
+      variant="caption"
+      weight="bold"
+      color={color ?? colors.textSecondary}
+      style={style}
+    >
       {title}
     </AppText>
   );

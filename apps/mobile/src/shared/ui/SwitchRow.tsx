@@ -4,7 +4,7 @@ import { FIXED_COLORS, RADIUS } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { AppText } from './AppText';
 import { cardStyles } from './Card';
-import { springTo } from './motion';
+import { startSpring } from './motion';
 import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
@@ -20,7 +20,7 @@ interface SwitchRowProps {
 export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps) {
   const { colors, stageColors } = useTheme();
   const [thumbOffset] = useState(() => new Animated.Value(isOn ? THUMB_TRAVEL : 0));
-  useEffect(() => springTo(thumbOffset, isOn ? THUMB_TRAVEL : 0, 0), [isOn, thumbOffset]);
+  useEffect(() => startSpring(thumbOffset, isOn ? THUMB_TRAVEL : 0, 0), [isOn, thumbOffset]);
 
   return (
     <Touchable

@@ -130,7 +130,7 @@ describe('removal', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Lumen Caravan removed');
   });
 
-  test('Undo restores the favourite for good', async () => {
+  test('Undo restores the favourite, also in storage', async () => {
     const phone = await openFavourites(['lumen-caravan']);
     await swipeRow('lumen-caravan', -200);
 

@@ -2,10 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { FakePhone } from '../../../dev/fakes/fake-phone';
 import { getButton, launchApp, pressButton, pressControl, queryButton, relaunchApp } from '../../support/app';
 
-test('the first launch states that the app is unofficial, and hides the tabs', async () => {
+test('the first launch states that the app is unofficial', async () => {
   await launchApp(new FakePhone());
 
   expect(screen.getByText(/not affiliated with, endorsed by or sponsored by the festival/)).toBeOnTheScreen();
+});
+
+test('the notice hides the tabs from a screen reader', async () => {
+  await launchApp(new FakePhone());
+
   expect(queryButton('Timetable')).not.toBeOnTheScreen();
 });
 

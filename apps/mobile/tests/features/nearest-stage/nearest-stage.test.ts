@@ -94,7 +94,7 @@ describe('the grid', () => {
     expect(listVisibleStages()).toContain('Yoga Terrace');
   });
 
-  test('ignores a late position after the user has scrolled, until the pill is pressed', async () => {
+  test('ignores a late position after the user has scrolled', async () => {
     const position = createDeferred();
     await launchWithLocation(position.promise);
     await openTimetable();
@@ -102,6 +102,13 @@ describe('the grid', () => {
 
     await applyChange(() => position.resolve(NEAR_YOGA_TERRACE));
     expect(listVisibleStages()).toContain('Oasis');
+  });
+
+  test('scrolls to the nearest stage when the pill is pressed', async () => {
+    await launchWithLocation(NEAR_YOGA_TERRACE);
+    await openTimetable();
+    await dragGrid({ x: 0 });
+
     await pressButton(PILL);
 
     expect(listVisibleStages()).toContain('Yoga Terrace');

@@ -47,7 +47,7 @@ test('the card survives a relaunch', async () => {
   expect(getButton(MOVED_ROW)).toBeOnTheScreen();
 });
 
-test('a dismissed card stays away, also after a relaunch', async () => {
+test('a dismissed card stays hidden, also after a relaunch', async () => {
   const phone = await launchAndChange(LATER_TIME);
 
   await pressButton('Dismiss');
@@ -83,7 +83,7 @@ test('a reverted change disappears', async () => {
   expect(queryCard()).not.toBeOnTheScreen();
 });
 
-test('the card goes once the act has ended', async () => {
+test('the card is hidden once the act has ended', async () => {
   const phone = await launchAndChange(LATER_TIME);
 
   await setTime(phone, formatAugustTime('14T23:00'));

@@ -1,6 +1,6 @@
 import { createSet } from '@mikor/schedule/dev';
-import { screen } from '@testing-library/react-native';
-import { getButton, launchPhone, listButtonLabels, pressButton } from '../../support/app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { applyChange, getButton, launchPhone, listButtonLabels, pressButton } from '../../support/app';
 import { createInterval, formatAugustTime } from '../../support/sample';
 
 test('at the exact start time an act is current, not next', async () => {
@@ -32,7 +32,7 @@ test.each([
   ["before the stage's first act of the day", '14T10:30', 'Starts at 11:30'],
   ["after the stage's last act of the day", '15T01:30', 'Finished for today'],
   ["after the stage's last act of the festival", '16T21:10', 'Finished for the festival'],
-])('%s, a card explains the silence', async (_, time, expectedText) => {
+])('%s, a card shows the idle status', async (_, time, expectedText) => {
   await launchPhone({ now: formatAugustTime(time) });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -78,4 +78,17 @@ test.each([
   await pressButton(buttonName);
 
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+test('a double tap opens the act once', async () => {
+  await launchPhone();
+  const button = getButton(/^Dust Radio, /);
+  await applyChange(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Now' })).toBeOnTheScreen();
 });

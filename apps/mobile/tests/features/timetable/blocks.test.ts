@@ -85,6 +85,14 @@ test('a 5-minute set keeps its true top and the minimum height, and opens', asyn
   expect(screen.getByRole('heading', { name: 'Toast' })).toBeOnTheScreen();
 });
 
+test('a short block shows its start and end on a 360 pt phone', async () => {
+  await openGrid([createAct('Toast', '14T21:00', '14T21:20')]);
+
+  await layOutGrid(360);
+
+  expect(screen.getByText('21:00–21:20')).toBeOnTheScreen();
+});
+
 test('from 600 pt the three columns share the width', async () => {
   await launchPhone();
   await pressButton('Timetable');

@@ -1,13 +1,21 @@
-import { createSet } from '@mikor/schedule/dev';
+import { createSet, createStage, generatePayload } from '@mikor/schedule/dev';
 import { screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 import { LIGHT_THEME, DARK_THEME } from '../../../src/shared/theme/tokens';
-import { launchPhone, pressButton, pressControl, publishSetChange, relaunchApp } from '../../support/app';
+import {
+  launchPhone,
+  pressButton,
+  pressControl,
+  publishSetChange,
+  reconnectPhone,
+  relaunchApp,
+} from '../../support/app';
 import {
   dragGrid,
   getGridOffset,
   getSelectedDay,
   isNowLineInView,
+  layOutGrid,
   listVisibleStages,
   openTimetable,
 } from '../../support/grid';
@@ -93,6 +101,27 @@ test('the column stays when the day changes', async () => {
   await pressControl('radio', 'Saturday, 15 August');
 
   expect(listVisibleStages()).toEqual(['Wadi', 'Yoga Terrace']);
+});
+
+test('the column stays when an update inserts a stage before it', async () => {
+  const phone = await openGridAt('14T20:10');
+  await dragGrid({ x: 128 });
+  const { payload } = phone.scheduleSource;
+  phone.scheduleSource.payload = { ...payload, stages: [...payload.stages, createStage({ id: 'new', sortOrder: -1 })] };
+  phone.scheduleSource.publishSets(payload.sets);
+
+  await reconnectPhone(phone);
+
+  expect(listVisibleStages()).toEqual(['Wadi', 'Yoga Terrace']);
+});
+
+test('the column stays at the left edge when a rotation changes its width', async () => {
+  await openGridAt('14T20:10', generatePayload(1000));
+  await pressButton('Stage 3');
+
+  await layOutGrid(844);
+
+  expect(listVisibleStages()[0]).toBe('Stage 3');
 });
 
 describe('day, column and scroll offset survive', () => {
