@@ -3,6 +3,7 @@ import { PhoneApp } from '../../src/app/PhoneApp';
 import type { PhoneDependencies } from '../../src/dependencies';
 import { openGalleryState } from '../gallery/open-gallery-state';
 import { createPreviewDependencies } from './create-preview-dependencies';
+import { suppressDragClicks } from './suppress-drag-clicks';
 import { Workbench } from './Workbench';
 
 const MAX_PHONE_WIDTH = 840;
@@ -14,6 +15,7 @@ function renderPhone(dependencies: PhoneDependencies) {
   root.render(<PhoneApp dependencies={dependencies} />);
 }
 
+suppressDragClicks();
 if (window.innerWidth > MAX_PHONE_WIDTH) root.render(<Workbench />);
 else if (parameters.get('state')) await openGalleryState(parameters, renderPhone);
 else renderPhone(createPreviewDependencies(parameters));

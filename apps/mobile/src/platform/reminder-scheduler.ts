@@ -11,6 +11,7 @@ import notifee, {
 import type { ReminderNotification, ReminderScheduler } from '../dependencies';
 
 const CHANNEL_ID = 'reminders';
+const ANDROID_12_API_LEVEL = 31;
 
 function allowsNotifications(settings: NotificationSettings): boolean {
   return settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -51,6 +52,12 @@ function escapeNotificationText(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
+/** Before Android 12, Doze allows one exact alarm in 9 minutes. An alarm clock is exempt, but shows an icon. */
+function selectAlarmType(): AlarmType {
+  const isThrottled = Platform.OS === 'android' && Platform.Version < ANDROID_12_API_LEVEL;
+  return isThrottled ? AlarmType.SET_ALARM_CLOCK : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+}
+
 /** The notification ID is the set ID, so this replaces the set's earlier reminder. */
 function createNotification({ setId, title, body, firesAt }: ReminderNotification): Promise<string> {
   return notifee.createTriggerNotification(
@@ -69,7 +76,7 @@ function createNotification({ setId, title, body, firesAt }: ReminderNotificatio
     {
       type: TriggerType.TIMESTAMP,
       timestamp: firesAt,
-      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+      alarmManager: { type: selectAlarmType() },
     },
   );
 }

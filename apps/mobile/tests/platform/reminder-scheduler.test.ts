@@ -90,6 +90,19 @@ describe('replacePending', () => {
   });
 
   test.each([
+    [30, AlarmType.SET_ALARM_CLOCK],
+    [31, AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE],
+  ])('on Android API level %i, the alarm is of a type that Doze does not delay', async (apiLevel, expectedType) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+
+    await reminderScheduler.replacePending([REMINDER], 'Reminders');
+
+    const [, trigger] = notifee.createTriggerNotification.mock.lastCall;
+    expect(trigger.alarmManager.type).toBe(expectedType);
+  });
+
+  test.each([
     ['android', '&lt;Zenit> &amp;amp; Co'],
     ['ios', '<Zenit> &amp; Co'],
   ])('on %s, markup in the text is displayed literally', async (platform, expectedText) => {

@@ -26,6 +26,10 @@ function getTitleVariant({ isNarrow, arrangement }: LabelLayout): TextVariant {
   return arrangement === 'inline' ? 'gridDetail' : 'gridTitle';
 }
 
+function formatRange(act: ScheduleSet, { time }: LabelLayout): string {
+  return time === 'wrappedRange' ? formatTimeRange(act).replace('–', '–\n') : formatTimeRange(act);
+}
+
 export function ActLabel({ act, title, isFavourite, layout, colors }: ActLabelProps) {
   // The fill behind each text hides the lines that would strike through it.
   const textStyle = [styles.text, { backgroundColor: colors.fill }];
@@ -43,8 +47,13 @@ export function ActLabel({ act, title, isFavourite, layout, colors }: ActLabelPr
     </AppText>
   );
   const timeText = layout.time !== 'none' && (
-    <AppText variant={isInline ? 'gridCompact' : 'gridDetail'} color={colors.time} numberOfLines={1} style={textStyle}>
-      {layout.time === 'range' ? formatTimeRange(act) : formatBudapestTime(act.startsAt)}
+    <AppText
+      variant={isInline ? 'gridCompact' : 'gridDetail'}
+      color={colors.time}
+      numberOfLines={layout.time === 'wrappedRange' ? 2 : 1}
+      style={textStyle}
+    >
+      {layout.time === 'start' ? formatBudapestTime(act.startsAt) : formatRange(act, layout)}
     </AppText>
   );
   const heart = isFavourite && (

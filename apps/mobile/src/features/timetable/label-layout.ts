@@ -14,7 +14,8 @@ export interface LabelLayout {
   arrangement: 'inline' | 'stacked';
   isNarrow: boolean;
   titleLineCount: number;
-  time: 'none' | 'start' | 'range';
+  /** `wrappedRange` puts the end below the start. */
+  time: 'none' | 'start' | 'range' | 'wrappedRange';
   showsGenre: boolean;
 }
 
@@ -31,12 +32,13 @@ export function computeLabelLayout(width: number, height: number, fontScale: num
     return { arrangement: 'inline', isNarrow, titleLineCount: 1, time: isNarrow ? 'none' : time, showsGenre: false };
   }
   const showsGenre = !isNarrow && titleHeight >= 2 * titleLineHeight + detailLineHeight;
-  const lineCount = Math.floor((titleHeight - (showsGenre ? detailLineHeight : 0)) / titleLineHeight);
-  return {
-    arrangement: 'stacked',
-    isNarrow,
-    titleLineCount: Math.min(lineCount, MAX_TITLE_LINE_COUNT),
-    time: textWidth >= MIN_WIDTH_FOR_RANGE ? 'range' : 'start',
-    showsGenre,
-  };
+  const fitsRange = textWidth >= MIN_WIDTH_FOR_RANGE;
+  const wrapsRange = !fitsRange && titleHeight >= titleLineHeight + detailLineHeight;
+  const extraDetailHeight = showsGenre || wrapsRange ? detailLineHeight : 0;
+  const titleLineCount = Math.min(
+    Math.floor((titleHeight - extraDetailHeight) / titleLineHeight),
+    MAX_TITLE_LINE_COUNT,
+  );
+  const narrowTime = wrapsRange ? 'wrappedRange' : 'start';
+  return { arrangement: 'stacked', isNarrow, titleLineCount, time: fitsRange ? 'range' : narrowTime, showsGenre };
 }

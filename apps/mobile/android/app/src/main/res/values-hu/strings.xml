@@ -7,6 +7,6 @@
     <string name="widget_preview_stage">A színpadod</string>
     <string name="widget_preview_title">Ami most megy</string>
     <string name="widget_preview_subtitle">22:30-ig</string>
-    <string name="widget_preview_next_label">Utána</string>
+    <string name="widget_preview_next_label">Következő</string>
     <string name="widget_preview_next_title">A következő fellépő</string>
 </resources>
