@@ -56,7 +56,7 @@ export default defineConfig(
   },
   { files: ['apps/mobile/{src,dev,web}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['apps/mobile/**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
-  { files: ['apps/mobile/tests/**'], languageOptions: { globals: globals.jest } },
+  { files: ['apps/mobile/tests/**', 'apps/mobile/bench/count-renders.js'], languageOptions: { globals: globals.jest } },
 
   restrictImports(['apps/server/src/**']),
   restrictImports(['packages/schedule/src/**'], {
