@@ -77,6 +77,26 @@ test('moves the focus to an opened act, and back', async ({ page }) => {
   await expect(getAct(page, 'Dust Radio')).toBeFocused();
 });
 
+test('moves the focus to Now on leaving a direct link', async ({ page }) => {
+  await page.goto('/act/dust-radio');
+  await expect(getHeading(page, 'Dust Radio')).toBeVisible();
+
+  await getButton(page, 'Back').press('Enter');
+
+  await expect(getHeading(page, 'Now')).toBeFocused();
+});
+
+test('keeps the focus in the search field after Enter', async ({ page }) => {
+  await page.goto('/search');
+  await page.getByRole('searchbox').fill('dust');
+
+  await page.keyboard.press('Enter');
+  // react-native-web blurs in a timer.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
+
 test('selects the next day with the arrow key', async ({ page }) => {
   await page.goto('/timetable');
 

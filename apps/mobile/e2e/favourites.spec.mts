@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.mts';
-import { getAct, getButton, getLink } from './support/pages.mts';
+import { getAct, getButton, getHeading, getLink } from './support/pages.mts';
 
 const getAddButton = (page, title) => getButton(page, `Add ${title} to favourites`);
 const getRemoveButton = (page, title) => getButton(page, `Remove ${title} from favourites`);
@@ -25,6 +25,20 @@ test("merges two open tabs' favourites", async ({ page, context }) => {
   await expect(getRemoveButton(otherPage, 'Dust Radio')).toBeVisible();
   await page.reload();
   await expect(page.getByRole('button', { name: /^Remove .+ from favourites$/ })).toHaveCount(2);
+});
+
+test('keeps the language of one tab when another tab saves its column', async ({ page, context }) => {
+  const otherPage = await context.newPage();
+  await page.goto('/');
+  await otherPage.goto('/timetable');
+  await expect(getButton(otherPage, 'Wadi')).toBeVisible();
+
+  await getButton(page, 'Switch to Hungarian (HU)').click();
+  await expect(getHeading(otherPage, 'Program')).toBeVisible();
+  await getButton(otherPage, 'Wadi').click();
+  await page.reload();
+
+  await expect(getHeading(page, 'Most')).toBeVisible();
 });
 
 test('works for the visit when storage is blocked', async ({ page }) => {

@@ -81,6 +81,16 @@ test.describe('on a desktop', () => {
     await expectPage(page, '/act/dust-radio', 'Dust Radio');
   });
 
+  test('keeps a direct link in the history when the site header leads to Now', async ({ page }) => {
+    await page.goto('/act/dust-radio');
+    await getLink(page, 'Now').click();
+    await expectPage(page, '/', 'Now');
+
+    await page.goBack();
+
+    await expectPage(page, '/act/dust-radio', 'Dust Radio');
+  });
+
   test('returns from an act to the timetable as it was left', async ({ page }) => {
     await page.goto('/timetable');
     await page.getByRole('radio', { name: 'Wednesday, 12 August' }).click();

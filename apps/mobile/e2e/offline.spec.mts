@@ -2,6 +2,13 @@ import { buildWeb } from '../web/build-web.mts';
 import { expect, test } from './support/fixtures.mts';
 import { getAct, getButton, getHeading, getLink, goOffline, waitUntilCached } from './support/pages.mts';
 
+const NEXT_SCRIPT_SELECTOR = 'script[src^="/assets/next-"]';
+
+async function deployNextVersion(site, webDirectory) {
+  await buildWeb(webDirectory, { rolldownOptions: { output: { entryFileNames: 'assets/next-[hash].js' } } });
+  await site.restartServer({ WEB_DIRECTORY: webDirectory });
+}
+
 test.use({ expectsNetworkErrors: true });
 
 test.describe('after one visit to Now', () => {
@@ -53,11 +60,17 @@ test.describe('after one visit to Now', () => {
     await expect(getAct(page, 'Dust Radio')).toBeVisible();
   });
 
+  test('loads a new deployment on return to the foreground', async ({ page, site }, testInfo) => {
+    await deployNextVersion(site, testInfo.outputPath('web'));
+
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+    await expect(page.locator(NEXT_SCRIPT_SELECTOR)).toBeAttached({ timeout: 60_000 });
+  });
+
   test('replaces the cached version with a new deployment', async ({ page, context, site }, testInfo) => {
-    const webDirectory = testInfo.outputPath('web');
-    await buildWeb(webDirectory, { rolldownOptions: { output: { entryFileNames: 'assets/next-[hash].js' } } });
-    await site.restartServer({ WEB_DIRECTORY: webDirectory });
-    const nextScript = page.locator('script[src^="/assets/next-"]');
+    await deployNextVersion(site, testInfo.outputPath('web'));
+    const nextScript = page.locator(NEXT_SCRIPT_SELECTOR);
 
     await page.reload();
     await expect(nextScript).toBeAttached({ timeout: 60_000 });

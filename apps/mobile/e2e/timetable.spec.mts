@@ -1,13 +1,13 @@
 import { expect, test } from './support/fixtures.mts';
 import { getAct, getButton } from './support/pages.mts';
 
-const FULLY = { ratio: 0.99 };
+const FULL_VISIBILITY = { ratio: 0.99 };
 
 test('opens a stage link at that column', async ({ page }) => {
   await page.goto('/timetable?stage=yoga-terrace');
 
-  await expect(getAct(page, 'Sunset Yin')).toBeInViewport(FULLY);
-  await expect(getButton(page, 'Yoga Terrace')).toBeInViewport(FULLY);
+  await expect(getAct(page, 'Sunset Yin')).toBeInViewport(FULL_VISIBILITY);
+  await expect(getButton(page, 'Yoga Terrace')).toBeInViewport(FULL_VISIBILITY);
 });
 
 test('keeps the scroll offsets while an act is open', async ({ page }) => {
@@ -24,9 +24,9 @@ test('reaches the last and the first column with a mouse', async ({ page }) => {
   await page.goto('/timetable');
 
   await getButton(page, 'Next stages').click();
-  await expect(getAct(page, 'Sunset Yin')).toBeInViewport(FULLY);
+  await expect(getAct(page, 'Sunset Yin')).toBeInViewport(FULL_VISIBILITY);
   await getButton(page, 'Previous stages').click();
-  await expect(getAct(page, 'Szellő Kvartett')).toBeInViewport(FULLY);
+  await expect(getAct(page, 'Szellő Kvartett')).toBeInViewport(FULL_VISIBILITY);
 });
 
 test('reaches the last column with the arrow key', async ({ page }) => {
@@ -35,8 +35,8 @@ test('reaches the last column with the arrow key', async ({ page }) => {
 
   await page.keyboard.press('ArrowRight');
 
-  await expect(getAct(page, 'Sunset Yin')).toBeInViewport(FULLY);
-  await expect(getButton(page, 'Yoga Terrace')).toBeInViewport(FULLY);
+  await expect(getAct(page, 'Sunset Yin')).toBeInViewport(FULL_VISIBILITY);
+  await expect(getButton(page, 'Yoga Terrace')).toBeInViewport(FULL_VISIBILITY);
 });
 
 test.describe('on a touch screen', () => {
@@ -54,6 +54,6 @@ test.describe('on a touch screen', () => {
     await page.waitForTimeout(300);
     await dispatchTouch('touchEnd', []);
 
-    await expect(getAct(page, 'Sunset Yin')).toBeInViewport(FULLY);
+    await expect(getAct(page, 'Sunset Yin')).toBeInViewport(FULL_VISIBILITY);
   });
 });

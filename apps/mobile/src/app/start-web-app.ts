@@ -1,13 +1,17 @@
 import type { Dependencies, Unsubscribe } from '../dependencies';
 import { syncFavouritesWithStorage } from '../store/favourites';
 import { startRuntime } from '../store/lifecycle';
+import { readValue } from '../store/persistence';
 import { createRuntime, type Runtime } from '../store/runtime';
-import { FAVOURITES } from '../store/stored-formats';
+import { FAVOURITES, PREFS } from '../store/stored-formats';
 
 /** The `storage` event fires in every tab except the one that wrote. */
 function startTabSync(runtime: Runtime): Unsubscribe {
-  function handleStorage({ key }: StorageEvent) {
+  async function handleStorage({ key }: StorageEvent) {
     if (key === FAVOURITES.key) void syncFavouritesWithStorage(runtime);
+    // The preferences are saved as one value, so a stale copy would revert another tab's change.
+    const prefs = key === PREFS.key && (await readValue(runtime, PREFS));
+    if (prefs) runtime.store.setState({ prefs });
   }
   window.addEventListener('storage', handleStorage);
   return () => window.removeEventListener('storage', handleStorage);

@@ -8,16 +8,21 @@ function moveFocusInto(page: HTMLElement, previousTarget: HTMLElement | undefine
   target?.focus({ preventScroll: true });
 }
 
+interface PageProps {
+  isActive: boolean;
+  /** False after a page load, which leaves the focus at the start of the document. */
+  hasNavigated: boolean;
+  children: ReactNode;
+}
+
 /** Keeps an inactive screen laid out, so that its scroll offsets survive, but invisible and out of the tab order. */
-export function Page({ isActive, children }: { isActive: boolean; children: ReactNode }) {
+export function Page({ isActive, hasNavigated, children }: PageProps) {
   const pageRef = useRef<HTMLDivElement>(null);
   const focusTargetRef = useRef<HTMLElement>(undefined);
 
   useEffect(() => {
-    // A page load leaves the focus at the start of the document.
-    const hasNavigated = document.querySelectorAll('.page[inert]').length > 0 || focusTargetRef.current;
     if (isActive && hasNavigated && pageRef.current) moveFocusInto(pageRef.current, focusTargetRef.current);
-  }, [isActive]);
+  }, [isActive, hasNavigated]);
 
   return (
     <div ref={pageRef} className="page" inert={!isActive} onFocus={(event) => (focusTargetRef.current = event.target)}>

@@ -45,7 +45,9 @@ function createPageNavigator<Routes extends ParamListBase>(createRouter: RouterF
     >(createRouter, props);
     const activeKey = state.routes[state.index]?.key;
     const [recentKeys, setRecentKeys] = useState([activeKey]);
+    const [hasNavigated, setHasNavigated] = useState(false);
     if (recentKeys[0] !== activeKey) {
+      setHasNavigated(true);
       const otherKeys = recentKeys.filter((key) => key !== activeKey && key !== undefined && key in descriptors);
       setRecentKeys([activeKey, ...otherKeys].slice(0, MAX_MOUNTED_PAGE_COUNT));
     }
@@ -55,7 +57,7 @@ function createPageNavigator<Routes extends ParamListBase>(createRouter: RouterF
         {state.routes
           .filter(({ key }) => recentKeys.includes(key))
           .map(({ key }) => (
-            <Page key={key} isActive={key === activeKey}>
+            <Page key={key} isActive={key === activeKey} hasNavigated={hasNavigated}>
               {descriptors[key]?.render()}
             </Page>
           ))}

@@ -3,6 +3,7 @@ import { useStrings } from '../../shared/i18n/use-strings';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../shared/theme/text-styles';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../shared/theme/tokens';
 import { useTheme } from '../../shared/theme/use-theme';
+import { HAS_MOUSE } from '../../shared/ui/has-mouse';
 import { Icon } from '../../shared/ui/Icon';
 import { IconButton } from '../../shared/ui/IconButton';
 
@@ -25,6 +26,8 @@ export function QueryInput({ query, onChange }: { query: string; onChange: (quer
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        // Blurring only serves to close an on-screen keyboard. react-native-web has no `submitBehavior`.
+        blurOnSubmit={!HAS_MOUSE}
         maxFontSizeMultiplier={1.5}
         style={[styles.input, { color: colors.text }]}
       />
