@@ -36,4 +36,10 @@ export async function serveWebVersion(app: FastifyInstance, { webDirectory }: { 
   });
 
   for (const route of APP_ROUTES) app.get(route, (_request, reply) => reply.sendFile('index.html'));
+
+  app.setNotFoundHandler((request, reply) => {
+    // Without a built web version `/` is not found either, and must not redirect to itself.
+    const isUnknownPage = request.headers.accept?.includes('text/html') && request.url !== '/';
+    return isUnknownPage ? reply.redirect('/') : reply.code(404).send('Not found');
+  });
 }

@@ -30,6 +30,18 @@ test("the app's routes get index.html", async () => {
   }
 });
 
+test.each(['/timetable/', '/act/', '/favourites'])('a browser that opens %s is redirected to Now', async (path) => {
+  const request = await setUpWebVersion();
+  const response = await request(path, { headers: { accept: 'text/html' }, redirect: 'manual' });
+  expect([response.status, response.headers.get('location')]).toEqual([302, '/']);
+});
+
+test('without index.html, / gets 404 and no redirect', async () => {
+  const { request } = await setUpServer((await setUpDatabase()).url, { WEB_DIRECTORY: await setUpDirectory({}) });
+  const response = await request('/', { headers: { accept: 'text/html' }, redirect: 'manual' });
+  expect(response.status).toBe(404);
+});
+
 test('any other path gets 404', async () => {
   const request = await setUpWebVersion();
   for (const path of ['/unknown', '/act', '/act/', '/act/a/b', '/assets', '/assets/', '/assets/old.js', '/.hidden']) {
