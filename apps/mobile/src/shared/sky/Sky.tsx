@@ -17,18 +17,27 @@ const PALM =
   'M7-41c-1-8-6-14-14-15 6 4 10 9 14 15zM7-41c3-9 10-13 18-11-7 1-13 5-18 11zM7-41c9-5 19-2 24 7-8-5-15-7-24-7z' +
   'M7-41c8 1 14 7 14 17-3-7-8-13-14-17z';
 
+function createCirclePath(centreX: number, centreY: number, radius: number): string {
+  const halfCircle = `a${radius} ${radius} 0 1 0`;
+  return `M${centreX - radius} ${centreY}${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0z`;
+}
+
+/** One path for each brightness, because a night sky of separate circles is a quarter of the screen's nodes. */
 function StarField({ count, width, limitY }: { count: number; width: number; limitY: number }) {
   // Irrational steps scatter the stars evenly, and identically on every render.
-  return Array.from({ length: count }, (_, index) => (
-    <Circle
-      key={index}
-      cx={((index * 0.618034 + 0.05) % 1) * width}
-      cy={((index * index * 0.414214 + 0.1) % 1) * limitY}
-      r={index % 5 === 0 ? 1.2 : 0.7}
-      fill={FIXED_COLORS.light}
-      opacity={index % 3 === 0 ? 0.85 : 0.45}
-    />
-  ));
+  const stars = Array.from({ length: count }, (_, index) =>
+    createCirclePath(
+      ((index * 0.618034 + 0.05) % 1) * width,
+      ((index * index * 0.414214 + 0.1) % 1) * limitY,
+      index % 5 === 0 ? 1.2 : 0.7,
+    ),
+  );
+  return (
+    <>
+      <Path d={stars.filter((_, index) => index % 3 === 0).join('')} fill={FIXED_COLORS.light} opacity={0.85} />
+      <Path d={stars.filter((_, index) => index % 3 !== 0).join('')} fill={FIXED_COLORS.light} opacity={0.45} />
+    </>
+  );
 }
 
 interface SkyProps {
@@ -58,7 +67,7 @@ export const Sky = memo(function Sky({ name, width: displayWidth, zoom = 1 }: Sk
             </LinearGradient>
           </Defs>
           <Rect width={width} height={ARTWORK_HEIGHT} fill={`url(#${gradientId})`} />
-          <StarField count={starCount} width={width} limitY={starLimitY} />
+          {starCount > 0 && <StarField count={starCount} width={width} limitY={starLimitY} />}
           <G transform={alignRight}>
             {sun && <Circle cx={268} cy={sun.centreY} r={44} fill={sun.color} opacity={0.25} />}
             {sun ? <Circle cx={268} cy={sun.centreY} r={27} fill={sun.color} /> : <Path d={MOON} fill={MOON_COLOR} />}
