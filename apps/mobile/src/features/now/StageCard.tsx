@@ -6,6 +6,7 @@ import {
   type ScheduleSet,
   type Stage,
 } from '@mikor/schedule';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { StageLabel } from '../../shared/components/StageLabel';
 import { formatIdleActivity } from '../../shared/i18n/format';
@@ -47,7 +48,7 @@ interface StageCardProps {
   today: IsoDate;
 }
 
-export function StageCard({ schedule, stage, today }: StageCardProps) {
+export const StageCard = memo(function StageCard({ schedule, stage, today }: StageCardProps) {
   const strings = useStrings();
   const openAct = useOpenAct();
   const { colors } = useTheme();
@@ -85,7 +86,7 @@ export function StageCard({ schedule, stage, today }: StageCardProps) {
       ))}
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingTop: 10, borderWidth: 2, borderRadius: RADIUS.card },

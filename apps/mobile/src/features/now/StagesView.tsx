@@ -52,12 +52,22 @@ function DayCaption({ schedule, today, color }: SkyTextProps) {
   );
 }
 
+function StageCards({ schedule, today }: { schedule: Schedule; today: IsoDate }) {
+  const isWide = useIsWideLayout();
+  const cardCount = useDeferredValue(schedule.stages.length, INITIAL_CARD_COUNT);
+  return (
+    <View style={isWide ? CARD_GRID_STYLE : styles.cards}>
+      {schedule.stages.slice(0, cardCount).map((stage) => (
+        <StageCard key={stage.id} schedule={schedule} stage={stage} today={today} />
+      ))}
+    </View>
+  );
+}
+
 /** The opening and live phases. */
 export function StagesView({ schedule, isOpening }: { schedule: Schedule; isOpening: boolean }) {
   const sky = useAppState((state) => getSkyName(state.now));
   const today = useAppState((state) => getTodayDate(schedule, state.now));
-  const isWide = useIsWideLayout();
-  const cardCount = useDeferredValue(schedule.stages.length, INITIAL_CARD_COUNT);
   const SkyText = isOpening ? WelcomeBanner : DayCaption;
   return (
     <SkyLayout
@@ -67,11 +77,7 @@ export function StagesView({ schedule, isOpening }: { schedule: Schedule; isOpen
       minSkyHeight={isOpening ? 240 : 132}
       skyContent={<SkyText schedule={schedule} today={today} color={SKY_PALETTES[sky].textColor} />}
     >
-      <View style={isWide ? CARD_GRID_STYLE : styles.cards}>
-        {schedule.stages.slice(0, cardCount).map((stage) => (
-          <StageCard key={stage.id} schedule={schedule} stage={stage} today={today} />
-        ))}
-      </View>
+      <StageCards schedule={schedule} today={today} />
     </SkyLayout>
   );
 }
