@@ -37,6 +37,28 @@ test('goes back after a reload', async ({ page }) => {
   await expectPage(page, '/timetable', 'Timetable');
 });
 
+test("returns to the previous page with the app's Back button after a reload", async ({ page }) => {
+  await openActFromTimetable(page);
+  await page.reload();
+
+  await getButton(page, 'Back').click();
+
+  await expectPage(page, '/timetable', 'Timetable');
+});
+
+test('goes back by one page from an act that Forward restored after a reload', async ({ page }) => {
+  await openActFromTimetable(page);
+  await page.goBack();
+  await page.reload();
+  await expectPage(page, '/timetable', 'Timetable');
+  await page.goForward();
+  await expectPage(page, '/act/dust-radio', 'Dust Radio');
+
+  await page.goBack();
+
+  await expectPage(page, '/timetable', 'Timetable');
+});
+
 test('leads from a direct link to an act back to Now', async ({ page }) => {
   await page.goto('/act/dust-radio');
 

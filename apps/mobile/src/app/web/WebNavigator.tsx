@@ -4,6 +4,7 @@ import { useStrings } from '../../shared/i18n/use-strings';
 import type { StackRoutes, TabRoutes } from '../../shared/routes';
 import { useAppState } from '../../store/hooks';
 import { LINKING_CONFIG } from '../navigation-options';
+import { createHistoryListeners } from './history-listeners';
 import { LAZY_SCREENS } from './lazy-screens';
 import { NowPage } from './NowPage';
 import { createPageStack, createPageTabs } from './page-navigators';
@@ -38,7 +39,10 @@ export function WebNavigator() {
 
   return (
     <NavigationContainer linking={LINKING} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator layout={({ state, children }) => <SiteFrame state={state}>{children}</SiteFrame>}>
+      <Stack.Navigator
+        screenListeners={createHistoryListeners}
+        layout={({ state, children }) => <SiteFrame state={state}>{children}</SiteFrame>}
+      >
         <Stack.Screen name="Tabs" component={WebTabs} />
         <Stack.Screen
           name="ActDetail"
