@@ -79,6 +79,8 @@ export function GridFrame({ ref, layout, viewport, initialStageId, onDragStart, 
         contentOffset={vertical.initialOffset}
         onScroll={vertical.handleScroll}
         onScrollBeginDrag={onDragStart}
+        // A resize before `metrics` changes would clamp or re-snap the columns, which counts as a scroll by the user.
+        style={{ width: viewport.width }}
         contentContainerStyle={styles.hours}
       >
         <TimeAxis layout={layout} />

@@ -1,5 +1,5 @@
 import type { GridColumn } from '@mikor/schedule';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useAnimatedScrollHandler, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -56,7 +56,8 @@ export function useColumnScroll(
     const index = columns[leadingIndex]?.stage.id === stageId ? leadingIndex : findColumnIndex(columns, stageId);
     if (index !== -1 && (index !== leadingIndex || columnWidth !== previous.columnWidth)) scrollToColumn(index, false);
   });
-  useEffect(() => restoreLeadingStage(), [columns, columnWidth]);
+  // A passive effect can run after the scroll event of the browser's own re-snap.
+  useLayoutEffect(() => restoreLeadingStage(), [columns, columnWidth]);
 
   function cancelAppScroll() {
     targetIndexRef.current = undefined;
