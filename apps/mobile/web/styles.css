@@ -27,6 +27,11 @@ body {
   color: var(--text);
   font-family: system-ui, sans-serif;
 }
+/* An installed app on iOS extends under the home indicator. The insets are 0 without `viewport-fit=cover`. */
+#root {
+  box-sizing: border-box;
+  padding: env(safe-area-inset-top) env(safe-area-inset-right) env(safe-area-inset-bottom) env(safe-area-inset-left);
+}
 #root,
 .page {
   display: flex;

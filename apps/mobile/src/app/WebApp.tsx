@@ -9,7 +9,7 @@ import { AppProviders } from './AppProviders';
 import { LAZY_SCREENS } from './web/lazy-screens';
 import { WebNavigator } from './web/WebNavigator';
 
-/** The browser itself keeps the page clear of notches, so there is nothing to measure. */
+/** The padding of #root keeps the page clear of notches, so there is nothing to measure. */
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 function WebScreens({ onReady }: { onReady: () => void }) {

@@ -9,7 +9,7 @@ import { TabHeader } from '../../shared/components/TabHeader';
 import { useStrings } from '../../shared/i18n/use-strings';
 import { Sky } from '../../shared/sky/Sky';
 import { SKY_PALETTES, type SkyName } from '../../shared/sky/sky-palettes';
-import { SCREEN_MARGIN } from '../../shared/theme/tokens';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../shared/theme/tokens';
 import { layoutStyles } from '../../shared/ui/layout-styles';
 import { useIsWideLayout } from '../../shared/ui/wide-layout';
 import { ChangedFavouritesCard } from './ChangedFavouritesCard';
@@ -36,6 +36,7 @@ export function SkyLayout({ schedule, sky, minSkyHeight, skyContent, canSpread, 
   const { width } = useWindowDimensions();
   const isWide = useIsWideLayout();
   const columnStyle = [layoutStyles.column, isWide && canSpread && { maxWidth: WIDE_CONTENT_WIDTH }];
+  const columnMargin = Math.max(0, (width - MAX_CONTENT_WIDTH) / 2);
   const { gradient, textColor } = SKY_PALETTES[sky];
   return (
     <Screen hasLightStatusBar={sky !== 'day'}>
@@ -47,7 +48,7 @@ export function SkyLayout({ schedule, sky, minSkyHeight, skyContent, canSpread, 
             { minHeight: insets.top + Math.max(minSkyHeight, isWide ? MIN_WIDE_SKY_HEIGHT : 0) },
           ]}
         >
-          <Sky name={sky} width={width} zoom={isWide ? WIDE_SKY_ZOOM : 1} />
+          <Sky name={sky} width={width} zoom={isWide ? WIDE_SKY_ZOOM : 1} sunInset={isWide ? 0 : columnMargin} />
           <View style={[columnStyle, styles.headerContent]}>
             <TabHeader title={strings.tabs.now} color={textColor} isFullWidth />
             <View style={styles.skyContent}>{skyContent}</View>

@@ -45,10 +45,12 @@ interface SkyProps {
   width: number;
   /** Enlarges the whole scene. */
   zoom?: number;
+  /** Moves the sun or moon to the left, clear of the buttons of a centred column. */
+  sunInset?: number;
 }
 
 /** Fills its parent, anchored at the bottom. The dunes stretch to `width`; the sun and palms keep their size. */
-export const Sky = memo(function Sky({ name, width: displayWidth, zoom = 1 }: SkyProps) {
+export const Sky = memo(function Sky({ name, width: displayWidth, zoom = 1, sunInset = 0 }: SkyProps) {
   const width = displayWidth / zoom;
   const { gradient, dunes, palms, sun, starCount, starLimitY } = SKY_PALETTES[name];
   const gradientId = useId();
@@ -68,7 +70,7 @@ export const Sky = memo(function Sky({ name, width: displayWidth, zoom = 1 }: Sk
           </Defs>
           <Rect width={width} height={ARTWORK_HEIGHT} fill={`url(#${gradientId})`} />
           {starCount > 0 && <StarField count={starCount} width={width} limitY={starLimitY} />}
-          <G transform={alignRight}>
+          <G transform={`translate(${width - ARTWORK_WIDTH - sunInset} 0)`}>
             {sun && <Circle cx={268} cy={sun.centreY} r={44} fill={sun.color} opacity={0.25} />}
             {sun ? <Circle cx={268} cy={sun.centreY} r={27} fill={sun.color} /> : <Path d={MOON} fill={MOON_COLOR} />}
           </G>
@@ -86,5 +88,5 @@ export const Sky = memo(function Sky({ name, width: displayWidth, zoom = 1 }: Sk
 });
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, overflow: 'hidden', justifyContent: 'flex-end' },
+  container: { position: 'absolute', inset: 0, overflow: 'hidden', justifyContent: 'flex-end', alignItems: 'flex-end' },
 });
