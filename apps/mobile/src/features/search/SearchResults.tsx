@@ -1,6 +1,6 @@
 import { buildSearchIndex, searchActs, type Schedule, type ScheduleSet } from '@mikor/schedule';
 import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, Platform } from 'react-native';
+import { FlatList, Keyboard, Platform, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActRow } from '../../shared/components/ActRow';
 import { buildDayListItems, type DayListItem } from '../../shared/components/day-list-items';
@@ -13,7 +13,8 @@ import { layoutStyles } from '../../shared/ui/layout-styles';
 import { GenreChips } from './GenreChips';
 
 // On the web, `on-drag` also reacts to the scroll that a keystroke causes, and would blur the field.
-const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
+const KEYBOARD_DISMISS_PROPS: ScrollViewProps =
+  Platform.OS === 'web' ? { onTouchMove: Keyboard.dismiss } : { keyboardDismissMode: 'on-drag' };
 
 const ResultRow = memo(function ResultRow({ schedule, act }: { schedule: Schedule; act: ScheduleSet }) {
   return (
@@ -73,7 +74,7 @@ export function SearchResults({ schedule, query, onClearQuery }: SearchResultsPr
           initialNumToRender={14}
           windowSize={7}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+          {...KEYBOARD_DISMISS_PROPS}
           contentContainerStyle={[layoutStyles.column, { paddingBottom: insets.bottom }]}
         />
       )}
