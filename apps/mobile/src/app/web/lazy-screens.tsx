@@ -67,7 +67,7 @@ export const LAZY_SCREENS = {
     'rows',
   ),
   settings: createLazyScreen(
-    async () => (await import('../../features/settings/SettingsScreen')).SettingsScreen,
+    async () => (await import('./SettingsPage')).SettingsPage,
     (strings) => strings.settings.title,
     'rows',
   ),

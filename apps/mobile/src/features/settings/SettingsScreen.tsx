@@ -58,7 +58,7 @@ function NoticeSection() {
   );
 }
 
-/** `deviceSections` are the settings that only the phone has. */
+/** `deviceSections` are the sections that differ between the phone app and the web version. */
 export function SettingsScreen({ deviceSections }: { deviceSections?: ReactNode }) {
   const strings = useStrings();
   const { colors } = useTheme();

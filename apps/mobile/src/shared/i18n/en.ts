@@ -138,6 +138,12 @@ export const en = {
     refreshResults: { updated: 'Updated', unchanged: 'Up to date', failed: 'Couldn’t refresh' },
     budapestTime: 'All times are Budapest time',
   },
+  install: {
+    title: 'Keep Mikor on your phone',
+    steps: 'Choose Add to Home Screen in your browser’s menu, then open Mikor from there once while you have signal.',
+    iphoneHint:
+      'On an iPhone, do this before you pick favourites. They don’t carry over, and Safari may delete them and the timetable after a week without a visit.',
+  },
   location: {
     title: 'Location',
     toggle: 'Use location for nearest stage',

@@ -137,6 +137,12 @@ export const hu: typeof en = {
     refreshResults: { updated: 'Frissítve', unchanged: 'Naprakész', failed: 'Nem sikerült' },
     budapestTime: 'Az időpontok budapesti idő szerint értendők',
   },
+  install: {
+    title: 'Legyen kéznél a Mikor',
+    steps: 'A böngésző menüjében add hozzá a kezdőképernyőhöz, majd onnan nyisd meg egyszer, amíg van térerő.',
+    iphoneHint:
+      'iPhone-on ezzel kezdd, mert a kedvenceid nem kerülnek át, a Safari pedig a programmal együtt törölheti őket, ha egy hétig nem nyitod meg az oldalt.',
+  },
   location: {
     title: 'Helyadatok',
     toggle: 'Legközelebbi színpad a helyzetem alapján',
