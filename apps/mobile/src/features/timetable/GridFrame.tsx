@@ -91,6 +91,7 @@ export function GridFrame({ ref, layout, viewport, initialStageId, onDragStart, 
           contentOffset={horizontal.initialOffset}
           onScroll={horizontal.handleScroll}
           onScrollBeginDrag={handleColumnDragStart}
+          onContentSizeChange={horizontal.handleContentSizeChange}
           snapToInterval={metrics.columnWidth}
           decelerationRate="fast"
           showsHorizontalScrollIndicator={false}

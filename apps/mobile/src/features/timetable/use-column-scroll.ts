@@ -1,5 +1,6 @@
 import type { GridColumn } from '@mikor/schedule';
 import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { useAnimatedScrollHandler, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -25,11 +26,17 @@ export function useColumnScroll(
   const scrollX = useSharedValue(initialOffset.x);
   /** Set while a scroll that the app started is under way. */
   const targetIndexRef = useRef<number>(undefined);
+  /** The column last scrolled to. It differs from `leadingIndex` when the content ends too soon for it to lead. */
+  const anchorIndexRef = useRef(Math.max(0, findColumnIndex(columns, initialStageId)));
 
   function handleLeadingIndexChange(index: number) {
     setLeadingIndex(index);
-    if (targetIndexRef.current === undefined) onUserScroll(index);
-    else if (targetIndexRef.current === index) targetIndexRef.current = undefined;
+    if (targetIndexRef.current === undefined) {
+      anchorIndexRef.current = index;
+      onUserScroll(index);
+    } else if (targetIndexRef.current === index) {
+      targetIndexRef.current = undefined;
+    }
   }
 
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
@@ -43,6 +50,7 @@ export function useColumnScroll(
     const x = getColumnScrollX(metrics, columnIndex);
     const targetIndex = getLeadingColumnIndex(columnWidth, x);
     const isAtTarget = targetIndex === getLeadingColumnIndex(columnWidth, scrollX.get());
+    anchorIndexRef.current = Math.max(0, columnIndex);
     targetIndexRef.current = isAtTarget ? undefined : targetIndex;
     scrollViewRef.current?.scrollTo({ x, animated });
   }
@@ -52,17 +60,32 @@ export function useColumnScroll(
   const restoreLeadingStage = useEffectEvent(() => {
     const previous = previousRef.current;
     previousRef.current = { columns, columnWidth };
-    const stageId = previous.columns[leadingIndex]?.stage.id;
-    const index = columns[leadingIndex]?.stage.id === stageId ? leadingIndex : findColumnIndex(columns, stageId);
-    if (index !== -1 && (index !== leadingIndex || columnWidth !== previous.columnWidth)) scrollToColumn(index, false);
+    const anchorIndex = anchorIndexRef.current;
+    const stageId = previous.columns[anchorIndex]?.stage.id;
+    const index = columns[anchorIndex]?.stage.id === stageId ? anchorIndex : findColumnIndex(columns, stageId);
+    if (index !== -1 && (index !== anchorIndex || columnWidth !== previous.columnWidth)) scrollToColumn(index, false);
   });
   // A passive effect can run after the scroll event of the browser's own re-snap.
   useLayoutEffect(() => restoreLeadingStage(), [columns, columnWidth]);
+
+  /** Android runs `scrollTo` before it applies the new widths, and clamps the offset to the old content. */
+  function handleContentSizeChange() {
+    if (Platform.OS === 'android') scrollToColumn(anchorIndexRef.current, false);
+  }
 
   function cancelAppScroll() {
     targetIndexRef.current = undefined;
   }
 
   useInitialOffset(scrollViewRef, initialOffset);
-  return { scrollViewRef, initialOffset, scrollX, leadingIndex, handleScroll, scrollToColumn, cancelAppScroll };
+  return {
+    scrollViewRef,
+    initialOffset,
+    scrollX,
+    leadingIndex,
+    handleScroll,
+    handleContentSizeChange,
+    scrollToColumn,
+    cancelAppScroll,
+  };
 }

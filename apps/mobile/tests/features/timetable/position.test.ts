@@ -1,8 +1,9 @@
 import { createSet, createStage, generatePayload } from '@mikor/schedule/dev';
-import { screen } from '@testing-library/react-native';
-import { useColorScheme } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform, ScrollView, useColorScheme } from 'react-native';
 import { LIGHT_THEME, DARK_THEME } from '../../../src/shared/theme/tokens';
 import {
+  applyChange,
   launchPhone,
   pressButton,
   pressControl,
@@ -120,6 +121,32 @@ test('the column stays at the left edge when a rotation changes its width', asyn
   await pressButton('Stage 3');
 
   await layOutGrid(844);
+
+  expect(listVisibleStages()[0]).toBe('Stage 3');
+});
+
+test('a column that cannot lead in landscape leads again in portrait', async () => {
+  const payload = generatePayload(1000);
+  await openGridAt('14T20:10', payload);
+  await pressButton(payload.stages.at(-2).nameEn);
+  const portraitOffset = getGridOffset().x;
+  await layOutGrid(844);
+
+  await layOutGrid(390);
+
+  expect(getGridOffset().x).toBe(portraitOffset);
+});
+
+test('on Android, the column is restored again once the content has its new width', async () => {
+  await openGridAt('14T20:10', generatePayload(1000));
+  await pressButton('Stage 3');
+  // Android clamps the first scroll to the old content.
+  ScrollView.prototype.scrollTo.mockImplementationOnce(() => undefined);
+  await layOutGrid(844);
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await applyChange(() => fireEvent(screen.getByTestId('timetable-columns'), 'contentSizeChange'));
+  platform.restore();
 
   expect(listVisibleStages()[0]).toBe('Stage 3');
 });
