@@ -46,6 +46,20 @@ test("returns to the previous page with the app's Back button after a reload", a
   await expectPage(page, '/timetable', 'Timetable');
 });
 
+test('goes back by one page on a double tap after a reload', async ({ page }) => {
+  await openActFromTimetable(page);
+  await page.reload();
+  await expect(getHeading(page, 'Dust Radio')).toBeVisible();
+
+  await getButton(page, 'Back').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+
+  await expectPage(page, '/timetable', 'Timetable');
+  expect(await page.evaluate(() => navigation.currentEntry.index)).toBe(1);
+});
+
 test('goes back by one page from an act that Forward restored after a reload', async ({ page }) => {
   await openActFromTimetable(page);
   await page.goBack();

@@ -3,7 +3,7 @@ import type { EventArg, NavigationAction } from '@react-navigation/native';
 declare global {
   interface Window {
     /** The Navigation API, which sees only this origin's history entries. Older browsers lack it. */
-    navigation?: { canGoBack: boolean };
+    navigation?: { canGoBack: boolean; back(): void };
   }
 }
 
@@ -17,7 +17,8 @@ export function createHistoryListeners({ route }: { route: { path?: string } }) 
       const isLoadedPage = route.path === location.pathname + location.search;
       if (event.data.action.type === 'GO_BACK' && isLoadedPage && window.navigation?.canGoBack) {
         event.preventDefault();
-        history.back();
+        // Unlike history.back(), a second call before the first has completed joins it.
+        window.navigation.back();
       }
     },
   };
