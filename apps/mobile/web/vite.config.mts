@@ -12,7 +12,7 @@ const APP_ROUTE = /^\/(timetable|search|settings|act\/[^?]+)?(\?|$)/;
 
 /**
  * In order of priority; each group also takes its modules' imports. The browser compiles the chunks in parallel,
- * and the libraries' chunks stay cached across deployments.
+ * and the libraries' chunks stay cached across deployments that use the same exports.
  */
 const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
   { name: 'react', test: /node_modules[\\/]react(-dom)?[\\/]/ },

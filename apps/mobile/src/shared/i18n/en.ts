@@ -139,10 +139,11 @@ export const en = {
     budapestTime: 'All times are Budapest time',
   },
   install: {
-    title: 'Keep Mikor on your phone',
-    steps: 'Choose Add to Home Screen in your browser’s menu, then open Mikor from there once while you have signal.',
+    title: 'Keep Mikor at hand',
+    steps:
+      'Choose Add to Home Screen in your browser’s menu (on an iPhone, under Share), then open Mikor from there once while you have signal.',
     iphoneHint:
-      'On an iPhone, do this before you pick favourites. They don’t carry over, and Safari may delete them and the timetable after a week without a visit.',
+      'On an iPhone, do this first: favourites picked in Safari don’t move to the Home Screen app, and Safari may delete them and the timetable after a week without a visit.',
   },
   location: {
     title: 'Location',

@@ -139,9 +139,10 @@ export const hu: typeof en = {
   },
   install: {
     title: 'Legyen kéznél a Mikor',
-    steps: 'A böngésző menüjében add hozzá a kezdőképernyőhöz, majd onnan nyisd meg egyszer, amíg van térerő.',
+    steps:
+      'Add hozzá a kezdőképernyőhöz a böngésző menüjéből (iPhone-on a Megosztás alatt), és nyisd meg onnan egyszer, amíg van térerő.',
     iphoneHint:
-      'iPhone-on ezzel kezdd, mert a kedvenceid nem kerülnek át, a Safari pedig a programmal együtt törölheti őket, ha egy hétig nem nyitod meg az oldalt.',
+      'iPhone-on ezzel kezdd: a Safariban jelölt kedvencek nem kerülnek át az appba, és a Safari a programmal együtt törölheti őket, ha egy hétig nem nyitod meg az oldalt.',
   },
   location: {
     title: 'Helyadatok',
