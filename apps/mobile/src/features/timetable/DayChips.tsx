@@ -59,11 +59,10 @@ export function DayChips({ schedule, selectedDate, onSelect }: DayChipsProps) {
   const today = useAppState((state) => getTodayDate(schedule, state.now));
   const scrollViewRef = useRef<ScrollView>(null);
 
-  // Chips that overflow have their minimum width, which gives the selected one's position.
+  // Chips that overflow have their minimum width, which gives the selected one's position. `scrollTo` clamps it.
   const selectedIndex = schedule.days.findIndex((day) => day.date === selectedDate);
   const step = MIN_CHIP_WIDTH + CHIP_GAP;
-  const maxScrollX = schedule.days.length * step - CHIP_GAP + 2 * SCREEN_MARGIN - width;
-  const centredX = Math.max(0, Math.min(SCREEN_MARGIN + (selectedIndex + 0.5) * step - width / 2, maxScrollX));
+  const centredX = Math.max(0, SCREEN_MARGIN + (selectedIndex + 0.5) * step - width / 2);
   useEffect(() => scrollViewRef.current?.scrollTo({ x: centredX, animated: false }), [centredX]);
 
   return (
