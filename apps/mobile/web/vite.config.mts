@@ -17,7 +17,7 @@ const APP_ROUTE = /^\/(timetable|search|settings|act\/[^?]+)?(\?|$)/;
 const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
   { name: 'react', test: /node_modules[\\/]react(-dom)?[\\/]/ },
   { name: 'navigation', test: /node_modules[\\/]@react-navigation[\\/]/ },
-  { name: 'store', tags: ['$initial'] },
+  { name: 'entry', tags: ['$initial'] },
   { name: 'WebApp', test: /WebApp\.tsx$/ },
 ];
 

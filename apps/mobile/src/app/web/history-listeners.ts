@@ -17,7 +17,7 @@ export function createHistoryListeners({ route }: { route: { path?: string } }) 
       const isLoadedPage = route.path === location.pathname + location.search;
       if (event.data.action.type === 'GO_BACK' && isLoadedPage && window.navigation?.canGoBack) {
         event.preventDefault();
-        // Unlike history.back(), a second call before the first has completed joins it.
+        // Unlike history.back(), two calls before the traversal completes go back by one entry.
         window.navigation.back();
       }
     },

@@ -26,7 +26,7 @@ export function useColumnScroll(
   const scrollX = useSharedValue(initialOffset.x);
   /** Set while a scroll that the app started is under way. */
   const targetIndexRef = useRef<number>(undefined);
-  /** The column last scrolled to. It differs from `leadingIndex` when the content ends too soon for it to lead. */
+  /** The column last scrolled to. It exceeds `leadingIndex` when `maxScrollX` clamps the offset. */
   const anchorIndexRef = useRef(Math.max(0, findColumnIndex(columns, initialStageId)));
 
   function handleLeadingIndexChange(index: number) {
